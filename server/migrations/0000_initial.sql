@@ -5,10 +5,21 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "installation" (
+	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"purpose" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "runs" (
 	"vehicle_id" text PRIMARY KEY NOT NULL,
 	"version" bigint NOT NULL,
 	"visits" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
 );
 --> statement-breakpoint
 CREATE TABLE "notices" (
