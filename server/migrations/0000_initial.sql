@@ -1,8 +1,24 @@
 CREATE SEQUENCE "public"."run_versions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "authorisation_codes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" text PRIMARY KEY NOT NULL,
 	"rider_id" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempts_left" integer NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "installation" (
@@ -52,6 +68,14 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_tripId_unique" UNIQUE("trip_id")
 );
 --> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text PRIMARY KEY NOT NULL,
+	"rider_id" text NOT NULL,
+	"label" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "riders" (
 	"id" text PRIMARY KEY NOT NULL,
 	"auth_subject" text NOT NULL,
@@ -89,6 +113,7 @@ CREATE TABLE "trips" (
 	"enhanced_options" text[] NOT NULL,
 	"needs" text[] NOT NULL,
 	"sold" jsonb NOT NULL,
+	"ride" jsonb NOT NULL,
 	"vehicle" jsonb NOT NULL,
 	"pickup_window_start" timestamp (3) with time zone NOT NULL,
 	"pickup_window_end" timestamp (3) with time zone NOT NULL,
@@ -113,10 +138,14 @@ CREATE TABLE "trips" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_rider_id_index" ON "sessions" USING btree ("rider_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "notices_rider_id_sequence_index" ON "notices" USING btree ("rider_id","sequence");--> statement-breakpoint
 CREATE INDEX "requests_rider_id_index" ON "requests" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "requests_created_at_index" ON "requests" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "places_rider_id_index" ON "places" USING btree ("rider_id");--> statement-breakpoint
+CREATE INDEX "riders_paratransit_state_index" ON "riders" USING btree ("paratransit_state");--> statement-breakpoint
 CREATE INDEX "trips_past" ON "trips" USING btree ("rider_id","ended_at","id");--> statement-breakpoint
 CREATE INDEX "trips_active" ON "trips" USING btree ("pickup_window_start") WHERE "trips"."ended_at" is null;
