@@ -28,6 +28,12 @@ export type Ride = {
   arrivedAt: number | null;
   /** Once set, only the drop-off remains in the run. */
   boardedAt: number | null;
+  /** Asked for as a ride now, so only a vehicle that is reporting its position may take it. */
+  isImmediate?: boolean;
+  /** A dispatcher chose the vehicle, so lateness alone does not take the ride off it. */
+  isPinned?: boolean;
+  /** This vehicle has already missed one window for the ride. */
+  wasDelayed?: boolean;
 };
 
 export type Visit = { kind: 'pickup' | 'dropoff'; ride: Ride };

@@ -1,0 +1,8 @@
+export { moveRide, placeRide } from './assign';
+export { planOffers } from './offers';
+export { findRide, withArrival, withBoarding, withoutRide } from './progress';
+export { repairFleet } from './repair';
+export { type Forecast, forecastRun } from './timeline';
+export { travelTime } from './travel';
+export type * from './types';
+export { hasRamp } from './vehicles';

@@ -1,0 +1,136 @@
+import { departureBefore, driveTo, startOf, type Step, stepTo, type Timeline } from './timeline';
+import type { Ride, Run, Visit } from './types';
+import { hasRoomFor } from './vehicles';
+import { isAwaited, placeOf } from './visits';
+
+/** A place in a run for a pickup: before the visit that is now at `index`. */
+export type Opening = { timeline: Timeline; index: number; pickup: Step };
+
+/** A ride fitted into a run with every earlier promise kept. */
+export type Insertion = Opening & {
+  /** The drop-off goes before the visit that is now at this index. */
+  dropoffIndex: number;
+  dropoff: Step;
+  addedDriving: number;
+  /** Summed over the other parties. */
+  pickupDelays: number;
+  dropoffDelays: number;
+};
+
+/** A rider who is already going to be picked up late may stay so, but not get later. */
+function keepsWindow(step: Step, before: Step): boolean {
+  const latest = Math.max(step.visit.ride.windowEnd, before.slowStart);
+  return !isAwaited(step.visit) || step.slowStart <= latest;
+}
+
+/**
+ * The longest that the ride ending at `steps[end]` could take. That is with boarding as early as
+ * allowed, since any wait for a later rider is then longest, so no cancellation can lengthen it.
+ */
+function worstRideTime({ now, caution }: Timeline, steps: readonly Step[], end: number): number {
+  const dropoff = steps[end];
+  if (!dropoff) return 0;
+  const { ride } = dropoff.visit;
+  if (ride.boardedAt !== null) return dropoff.slowStart - (ride.boardedAt - ride.boardingTime);
+  const begin = steps.findLastIndex(
+    ({ visit }, index) => index < end && visit.ride.tripId === ride.tripId,
+  );
+  const boarding = Math.max(ride.windowStart, ride.arrivedAt ?? now);
+  let start = boarding;
+  let leave = Math.max(now, boarding + ride.boardingTime);
+  for (const { visit, drive } of steps.slice(begin + 1, end + 1)) {
+    start = startOf(visit, leave, drive, caution.slowdown);
+    leave = Math.max(leave, start + visit.ride.boardingTime);
+  }
+  return start - boarding;
+}
+
+/** `changed` replaces the steps from `index` on, and ends with the vehicle empty. */
+function keepsRideTimes(timeline: Timeline, index: number, changed: readonly Step[]): boolean {
+  let lastEmpty = index;
+  while (lastEmpty > 0 && departureBefore(timeline, lastEmpty).load.seats > 0) lastEmpty -= 1;
+  const steps = [...timeline.steps.slice(lastEmpty, index), ...changed];
+  return changed.every(({ visit }, offset) => {
+    if (visit.kind === 'pickup') return true;
+    const rideTime = worstRideTime(timeline, steps, index - lastEmpty + offset);
+    if (rideTime <= visit.ride.longestRide) return true;
+    return rideTime <= worstRideTime(timeline, timeline.steps, timeline.run.visits.indexOf(visit));
+  });
+}
+
+/** Drops the rider off after `shared`, and follows the run until it is back on its old times. */
+function finishInsertion(opening: Opening, shared: readonly Step[]): Insertion | null {
+  const { timeline, index, pickup } = opening;
+  const { travel, caution, steps } = timeline;
+  const { ride } = pickup.visit;
+  const from = shared.at(-1) ?? pickup;
+  const visit: Visit = { kind: 'dropoff', ride };
+  const dropoff = stepTo(from, visit, driveTo(travel, from, ride.dropoff), caution);
+  const dropoffIndex = index + shared.length;
+
+  const later: Step[] = [];
+  for (let next = dropoffIndex; next < steps.length; next += 1) {
+    const before = steps[next];
+    if (!before) break;
+    const previous = later.at(-1);
+    const drive = previous ? before.drive : driveTo(travel, dropoff, placeOf(before.visit));
+    const step = stepTo(previous ?? dropoff, before.visit, drive, caution);
+    if (!keepsWindow(step, before)) return null;
+    later.push(step);
+    const isBackOnTime = step.leave <= before.leave && step.slowLeave <= before.slowLeave;
+    if (isBackOnTime && step.load.seats === 0) break;
+  }
+  if (!keepsRideTimes(timeline, index, [pickup, ...shared, dropoff, ...later])) return null;
+
+  let addedDriving = pickup.drive + dropoff.drive;
+  const delays = { pickup: 0, dropoff: 0 };
+  [...shared, ...later].forEach((step, offset) => {
+    const before = steps[index + offset] ?? step;
+    addedDriving += step.drive - before.drive;
+    delays[step.visit.kind] += step.start - before.start;
+  });
+  return {
+    timeline,
+    index,
+    pickup,
+    dropoffIndex,
+    dropoff,
+    addedDriving,
+    pickupDelays: delays.pickup,
+    dropoffDelays: delays.dropoff,
+  };
+}
+
+/** Every way to drop off a rider who is picked up at this opening. */
+export function insertionsAt(opening: Opening): Insertion[] {
+  const { timeline, index, pickup } = opening;
+  const insertions: Insertion[] = [];
+  const shared: Step[] = [];
+  let last = pickup;
+  while (hasRoomFor(timeline.run.vehicle, last.load)) {
+    const insertion = finishInsertion(opening, shared);
+    if (insertion) insertions.push(insertion);
+
+    const before = timeline.steps[index + shared.length];
+    if (!before) break;
+    const drive =
+      last === pickup ? driveTo(timeline.travel, pickup, placeOf(before.visit)) : before.drive;
+    last = stepTo(last, before.visit, drive, timeline.caution);
+    const isRideTooLong = last.leave - pickup.start > pickup.visit.ride.longestRide;
+    if (isRideTooLong || !keepsWindow(last, before)) break;
+    shared.push(last);
+  }
+  return insertions;
+}
+
+export function rideOf(insertion: Insertion): Ride {
+  return insertion.pickup.visit.ride;
+}
+
+export function runWith({ timeline, index, pickup, dropoffIndex, dropoff }: Insertion): Run {
+  const { run } = timeline;
+  const visits = run.visits
+    .toSpliced(dropoffIndex, 0, dropoff.visit)
+    .toSpliced(index, 0, pickup.visit);
+  return { ...run, visits };
+}

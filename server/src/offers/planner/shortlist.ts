@@ -1,0 +1,68 @@
+import { MINUTE, type OfferReason } from '@rideshare/rules';
+
+import type { PlannedOffer } from './types';
+
+export type Candidate = { offer: PlannedOffer; cost: number };
+
+const MOST_OFFERS = 3;
+/** How much dearer for the fleet and its other riders a second or third offer may be. */
+const COST_OF_CHOICE = 3 * MINUTE;
+
+type Measure = {
+  reason: OfferReason;
+  of: (offer: PlannedOffer) => number;
+  /** The least gain that makes another offer worth reading. */
+  worthwhile: number;
+};
+
+const WALKING: Measure = {
+  reason: 'least_walking',
+  of: (offer) => offer.walkMetres + offer.dropoffWalkMetres,
+  worthwhile: 100,
+};
+const MEASURES: readonly Measure[] = [
+  { reason: 'soonest', of: (offer) => offer.ride.windowStart, worthwhile: 2 * MINUTE },
+  WALKING,
+  { reason: 'earliest_arrival', of: (offer) => offer.etaDropoff, worthwhile: 2 * MINUTE },
+];
+
+function clearlyBeats(offer: PlannedOffer, other: PlannedOffer, measure: Measure): boolean {
+  return measure.of(offer) <= measure.of(other) - measure.worthwhile;
+}
+
+function isBetterSomehow(offer: PlannedOffer, other: PlannedOffer): boolean {
+  return MEASURES.some((measure) => measure.of(offer) < measure.of(other));
+}
+
+function reasonsFor(offer: PlannedOffer, offers: readonly PlannedOffer[]): OfferReason[] {
+  return MEASURES.filter(({ of }) => offers.every((other) => of(offer) <= of(other))).map(
+    ({ reason }) => reason,
+  );
+}
+
+/** The cheapest candidate at the nearest stop, and those that trade one thing for another. */
+export function shortlist(candidates: readonly Candidate[]): PlannedOffer[] {
+  const [first] = candidates.toSorted(
+    (a, b) => WALKING.of(a.offer) - WALKING.of(b.offer) || a.cost - b.cost,
+  );
+  if (!first) return [];
+  const affordable = candidates
+    .filter(({ cost }) => cost <= first.cost + COST_OF_CHOICE)
+    .sort((a, b) => a.cost - b.cost);
+
+  const offers = [first.offer];
+  for (const { offer } of affordable) {
+    const addsSomething = MEASURES.some((measure) =>
+      offers.every((other) => clearlyBeats(offer, other, measure)),
+    );
+    const together = [...offers, offer];
+    const spoilsNone = offers.every(
+      (other) => isBetterSomehow(other, offer) && reasonsFor(other, together).length > 0,
+    );
+    if (addsSomething && spoilsNone) offers.push(offer);
+    if (offers.length === MOST_OFFERS) break;
+  }
+  return offers
+    .map((offer) => ({ ...offer, reasons: reasonsFor(offer, offers) }))
+    .sort((a, b) => a.ride.windowStart - b.ride.windowStart || a.etaDropoff - b.etaDropoff);
+}

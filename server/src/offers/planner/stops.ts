@@ -1,0 +1,98 @@
+import { DOOR_STOP_ID, metresBetween, type Point, type Refusal, type Stop } from '@rideshare/rules';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+
+import type { Service } from '../../service/service';
+import type { Ask } from './types';
+
+const STOPS_LOOKED_AT = 16;
+const MOST_PICKUP_STOPS = 4;
+/** Pickup stops closer together than this would make the same offer twice. */
+const STOP_SPACING_METRES = 150;
+
+export type Walk = { stop: Stop; metres: number };
+export type StopPair = { pickup: Walk; dropoff: Walk };
+
+const indexes = new WeakMap<Service, KDBush>();
+
+function indexOf(service: Service): KDBush {
+  const known = indexes.get(service);
+  if (known) return known;
+  const index = new KDBush(service.stops.length, 16);
+  for (const { lon, lat } of service.stops) index.add(lon, lat);
+  indexes.set(service, index.finish());
+  return index;
+}
+
+/** Nearest first. */
+function walksFrom(service: Service, point: Point, isUsable: (stop: Stop) => boolean): Walk[] {
+  const { stops, zone } = service;
+  // The index has its own radius for the Earth, so it looks a metre further than the rule allows.
+  const kilometres = (zone.maxWalkMetres + 1) / 1000;
+  const isWanted = (id: number): boolean => stops[id] !== undefined && isUsable(stops[id]);
+  return around(indexOf(service), point.lon, point.lat, STOPS_LOOKED_AT, kilometres, isWanted)
+    .flatMap((id) => stops[id] ?? [])
+    .map((stop) => ({ stop, metres: metresBetween(point, stop) }))
+    .filter(({ metres }) => metres <= zone.maxWalkMetres);
+}
+
+function doorAt({ lat, lon }: Point): Walk {
+  const stop: Stop = {
+    id: DOOR_STOP_ID,
+    kind: 'virtual',
+    name: 'Door-side pickup',
+    lat,
+    lon,
+    accessible: false,
+    access: 'unknown',
+    aliases: [],
+    twin: null,
+  };
+  return { stop, metres: 0 };
+}
+
+/** Each pickup goes with the stop nearest the destination, since any van outruns a walker. */
+function pairUp(ask: Ask, pickups: readonly Walk[], dropoffs: readonly Walk[]): StopPair[] {
+  const wholeWay = metresBetween(ask.origin, ask.destination);
+  const most = ask.arrangements.nearestStopOnly ? 1 : MOST_PICKUP_STOPS;
+  const pairs: StopPair[] = [];
+  for (const pickup of pickups) {
+    const dropoff = dropoffs.find(({ stop }) => stop.id !== pickup.stop.id);
+    if (!dropoff || pickup.metres + dropoff.metres >= wholeWay) continue;
+    const isApart = (pair: StopPair): boolean =>
+      metresBetween(pair.pickup.stop, pickup.stop) >= STOP_SPACING_METRES;
+    if (pairs.every(isApart)) pairs.push({ pickup, dropoff });
+    if (pairs.length === most) break;
+  }
+  return pairs;
+}
+
+export type StopChoice = {
+  /** Between any stops that the rider can use. */
+  usable: StopPair[];
+  /** For a step-free rider: with as many ends confirmed step-free as can be. Otherwise empty. */
+  confirmed: StopPair[];
+};
+
+export function chooseStops(service: Service, ask: Ask): StopChoice | Refusal {
+  const { isStepFree, isDoorSide } = ask.arrangements;
+  const isUsable = (stop: Stop): boolean => !isStepFree || stop.access !== 'no';
+  const pickups = isDoorSide ? [doorAt(ask.origin)] : walksFrom(service, ask.origin, isUsable);
+  const dropoffs = walksFrom(service, ask.destination, isUsable);
+  const usable = pairUp(ask, pickups, dropoffs);
+  if (usable.length === 0) {
+    const isOriginWorse = (pickups[0]?.metres ?? Infinity) >= (dropoffs[0]?.metres ?? Infinity);
+    return { code: 'no_stop_nearby', end: isOriginWorse ? 'origin' : 'destination' };
+  }
+  if (!isStepFree) return { usable, confirmed: [] };
+
+  const isConfirmed = (stop: Stop): boolean => stop.access === 'yes';
+  const surePickups = isDoorSide ? [] : walksFrom(service, ask.origin, isConfirmed);
+  const sureDropoffs = walksFrom(service, ask.destination, isConfirmed);
+  const confirmed = [
+    pairUp(ask, surePickups, sureDropoffs),
+    pairUp(ask, surePickups, dropoffs),
+    pairUp(ask, pickups, sureDropoffs),
+  ].find((pairs) => pairs.length > 0);
+  return { usable, confirmed: confirmed ?? [] };
+}

@@ -1,0 +1,119 @@
+import { ARRIVING_WITHIN, type Point } from '@rideshare/rules';
+
+import type { TravelModel } from '../../service/service';
+import { timeToCover, travelTime } from './travel';
+import type { Fleet, Run, Visit } from './types';
+import { isReporting, type Load } from './vehicles';
+import { isAwaited, isReached, loadAfter, outlineOf, placeOf } from './visits';
+
+/** How much a plan allows for things going wrong. */
+export type Caution = {
+  /** Promises must hold with every drive taking this many times as long. */
+  slowdown: number;
+  /** A vehicle is not turned away from a rider whom it is about to reach within this time. */
+  committedWithin: number;
+};
+
+export const CAREFUL: Caution = { slowdown: 1.2, committedWithin: ARRIVING_WITHIN };
+/** The last resort for keeping a promise that has already been made. */
+export const TIGHT: Caution = { slowdown: 1, committedWithin: 0 };
+
+/** A vehicle about to drive on. Each time is kept twice: as expected, and in slow traffic. */
+export type Departure = {
+  /** Null where the vehicle has never reported a position. */
+  place: Point | null;
+  leave: number;
+  slowLeave: number;
+  load: Load;
+};
+
+export type Step = Departure & {
+  visit: Visit;
+  /** Expected driving time from the step before. */
+  drive: number;
+  start: number;
+  slowStart: number;
+};
+
+export type Timeline = {
+  run: Run;
+  now: number;
+  travel: TravelModel;
+  caution: Caution;
+  isReporting: boolean;
+  outset: Departure;
+  steps: Step[];
+};
+
+export function driveTo(travel: TravelModel, from: Departure, place: Point): number {
+  return from.place ? travelTime(travel, from.place, place) : 0;
+}
+
+/** When service at a visit starts, for a vehicle that is free to set off at `leave`. */
+export function startOf(visit: Visit, leave: number, drive: number, slowdown: number): number {
+  const arrival = leave + drive * slowdown;
+  if (visit.kind === 'dropoff') return arrival;
+  const { windowStart, windowEnd, arrivedAt } = visit.ride;
+  if (arrivedAt !== null) return Math.max(arrivedAt, windowStart);
+  // A vehicle with time in hand sets off just in time, so slow traffic still makes it later.
+  const lost = Math.min(drive * (slowdown - 1), (windowEnd - windowStart) / 2);
+  return Math.max(arrival, windowStart + lost);
+}
+
+export function stepTo(from: Departure, visit: Visit, drive: number, caution: Caution): Step {
+  const start = startOf(visit, from.leave, drive, 1);
+  const slowStart = startOf(visit, from.slowLeave, drive, caution.slowdown);
+  return {
+    visit,
+    drive,
+    start,
+    slowStart,
+    place: placeOf(visit),
+    leave: Math.max(from.leave, start + visit.ride.boardingTime),
+    slowLeave: Math.max(from.slowLeave, slowStart + visit.ride.boardingTime),
+    load: loadAfter(from.load, visit),
+  };
+}
+
+export function timelineOf(fleet: Fleet, run: Run, caution: Caution): Timeline {
+  const { now, travel } = fleet;
+  const { onBoard, metres } = outlineOf(run.visits);
+  const outset: Departure = { place: run.position, leave: now, slowLeave: now, load: onBoard };
+  const steps: Step[] = [];
+  let from = outset;
+  let isFirstDrive = true;
+  for (const visit of run.visits) {
+    let step: Step;
+    if (isReached(visit)) {
+      step = stepTo(from, visit, 0, caution);
+      // A driver may give up on an absent rider and move on before the pickup leaves the run.
+      if (run.position && run.position.updatedAt > step.start) step.place = run.position;
+    } else {
+      const drive = isFirstDrive
+        ? driveTo(travel, from, placeOf(visit))
+        : timeToCover(travel, metres[steps.length] ?? 0);
+      step = stepTo(from, visit, drive, caution);
+      isFirstDrive = false;
+    }
+    steps.push(step);
+    from = step;
+  }
+  return { run, now, travel, caution, isReporting: isReporting(fleet, run), outset, steps };
+}
+
+export function departureBefore(timeline: Timeline, index: number): Departure {
+  return index === 0 ? timeline.outset : (timeline.steps[index - 1] ?? timeline.outset);
+}
+
+export type Forecast = { visit: Visit; arrival: number; start: number };
+
+/** When the vehicle reaches each visit, and when boarding or alighting starts there. */
+export function forecastRun(fleet: Fleet, run: Run): Forecast[] {
+  const timeline = timelineOf(fleet, run, TIGHT);
+  return timeline.steps.map(({ visit, drive, start }, index) => {
+    if (isReached(visit)) return { visit, arrival: visit.ride.arrivedAt ?? start, start };
+    const from = departureBefore(timeline, index);
+    const leavesJustInTime = isAwaited(visit) && from.load.seats === 0;
+    return { visit, arrival: leavesJustInTime ? start : from.leave + drive, start };
+  });
+}
