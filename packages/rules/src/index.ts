@@ -5,6 +5,7 @@ export * from './geo';
 export * from './hours';
 export * from './phone';
 export * from './request';
+export * from './search/place-search';
 export * from './shapes/booking';
 export * from './shapes/common';
 export * from './shapes/errors';

@@ -1,0 +1,22 @@
+import { ServiceError } from './service-error';
+
+const MB = 1_000_000;
+
+export const MAX_BYTES = {
+  serviceFile: MB,
+  stopsFile: 20 * MB,
+  geoJson: 50 * MB,
+  /** Each table of a feed, unzipped. */
+  feedTable: 1000 * MB,
+  row: MB,
+};
+
+export const MAX_COUNT = { stops: 20_000, zoneVertices: 200_000, vehicles: 1000 };
+
+export function checkSize(file: string, bytes: number, limit: number): void {
+  if (bytes > limit) throw new ServiceError(file, `larger than the limit of ${limit / MB} MB`);
+}
+
+export function checkCount(file: string, what: string, count: number, limit: number): void {
+  if (count > limit) throw new ServiceError(file, `${count} ${what} is over the limit of ${limit}`);
+}

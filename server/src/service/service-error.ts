@@ -1,0 +1,53 @@
+import type { z } from 'zod';
+
+/** A service file, or a file that it names, cannot be used. The message is one line. */
+export class ServiceError extends Error {
+  override name = 'ServiceError';
+
+  /** `where` names the file and, if there is one, the row or key. */
+  constructor(where: string, cause: string) {
+    super(printable(`${where}: ${cause}`));
+  }
+}
+
+/** Text from a feed must not break a line or send codes to the operator's terminal. */
+export function printable(text: string): string {
+  return text.replace(/[\s\p{Control}]+/gu, ' ').trim();
+}
+
+export function quoted(text: string): string {
+  return `"${text.length > 60 ? `${text.slice(0, 60)}…` : text}"`;
+}
+
+/** The first few names of what may be a long list. */
+export function someOf(names: string[], shown = 3): string {
+  const rest = names.length - shown;
+  return names.slice(0, shown).map(quoted).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}
+
+const SYSTEM_CAUSES: Record<string, string> = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'this is a folder, and a file is needed',
+  EACCES: 'there is no permission to read it',
+};
+
+/** Lays whatever the file system or a parser throws at the door of the file being read. */
+export async function blaming<T>(where: string, read: () => T | Promise<T>): Promise<T> {
+  try {
+    return await read();
+  } catch (error) {
+    if (error instanceof ServiceError || !(error instanceof Error)) throw error;
+    const code = 'code' in error ? String(error.code) : '';
+    throw new ServiceError(where, SYSTEM_CAUSES[code] ?? error.message);
+  }
+}
+
+/** Refuses a value that does not fit its shape, naming the key as in `vehicles[2].capacity`. */
+export function parseShape<T>(where: string, shape: z.ZodType<T>, value: unknown): T {
+  const result = shape.safeParse(value);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const path = issue?.path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
+  const key = path?.join('').replace(/^\./, '');
+  throw new ServiceError(key ? `${where}, ${key}` : where, issue?.message ?? 'not valid');
+}
