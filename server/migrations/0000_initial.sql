@@ -58,13 +58,61 @@ CREATE TABLE "requests" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "payments" (
+CREATE TABLE "sandbox_cards" (
 	"id" text PRIMARY KEY NOT NULL,
-	"trip_id" text,
+	"customer_id" text NOT NULL,
+	"test_card" text,
+	"return_url" text,
+	"language" text
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox_holds" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sequence" bigserial NOT NULL,
 	"amount_cents" integer NOT NULL,
 	"state" text NOT NULL,
+	"placed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_removals" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"customer_id" text NOT NULL,
+	"reference" text,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payment_methods" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"rider_id" text NOT NULL,
+	"reference" text NOT NULL,
+	"brand" text NOT NULL,
+	"last4" text NOT NULL,
+	"exp_month" integer NOT NULL,
+	"exp_year" integer NOT NULL,
+	CONSTRAINT "payment_methods_riderId_reference_unique" UNIQUE("rider_id","reference")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"goal" text NOT NULL,
+	"state" text NOT NULL,
+	"holds" jsonb NOT NULL,
+	"rider_id" text,
+	"request_id" text,
+	"proposal_id" text,
+	"trip_id" text,
+	"pickup_at" timestamp (3) with time zone,
 	"card_brand" text,
 	"card_last4" text,
+	"customer_id" text,
+	"card_reference" text,
+	"due_at" timestamp (3) with time zone,
+	"leased_until" timestamp (3) with time zone,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "payments_tripId_unique" UNIQUE("trip_id")
 );
 --> statement-breakpoint
@@ -138,13 +186,22 @@ CREATE TABLE "trips" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_rider_id_index" ON "sessions" USING btree ("rider_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "notices_rider_id_sequence_index" ON "notices" USING btree ("rider_id","sequence");--> statement-breakpoint
 CREATE INDEX "requests_rider_id_index" ON "requests" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "requests_created_at_index" ON "requests" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "sandbox_cards_customer_id_index" ON "sandbox_cards" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "payments_request_id_index" ON "payments" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "payments_customer_id_index" ON "payments" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "payments_rider_id_index" ON "payments" USING btree ("rider_id");--> statement-breakpoint
+CREATE INDEX "payments_updated_at_index" ON "payments" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "payments_due_at_index" ON "payments" USING btree ("due_at") WHERE "payments"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "places_rider_id_index" ON "places" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "riders_paratransit_state_index" ON "riders" USING btree ("paratransit_state");--> statement-breakpoint
 CREATE INDEX "trips_past" ON "trips" USING btree ("rider_id","ended_at","id");--> statement-breakpoint
