@@ -7,7 +7,7 @@ import { sendNotice } from '../notices/notices';
 import { touchTrip } from '../trips/publish';
 import { trips } from '../trips/tables';
 import { LEASE, retryDelay, WORRYING_FAILURES } from './backoff';
-import { newHoldId } from './ids';
+import { newProcessorId } from './ids';
 import { isAhead, nextStep, type ProcessorCall, withHoldState } from './lifecycle';
 import { holdOrderFor, isUnbooked, lockPayment, savePayment } from './records';
 import type { Hold, HoldState, PaymentRow } from './tables';
@@ -28,10 +28,10 @@ async function callProcessor(
     const order = holdOrderFor(payment, hold.id);
     return order ? (await processor.authorise(order)).state : 'declined';
   }
-  if (call !== 'find') return (await processor[call](hold.id)).state;
-  const found = await processor.findHold(hold.id);
-  if (found) return found.state;
-  return clock.now() < hold.requestedAt + ABANDON_AFTER ? 'pending' : 'abandoned';
+  if (call === 'void' && hold.state === 'requested' && !(await processor.findHold(hold.id))) {
+    return clock.now() < hold.requestedAt + ABANDON_AFTER ? 'pending' : 'abandoned';
+  }
+  return (await processor[call](hold.id)).state;
 }
 
 async function tryCall(
@@ -57,7 +57,7 @@ function withIntent(payment: PaymentRow, now: number): Hold[] {
   if (step.call || !step.newHold) return payment.holds;
   if (step.newHold === 'renewal' && step.at > now) return payment.holds;
   const hold: Hold = {
-    id: newHoldId(),
+    id: newProcessorId('pay'),
     purpose: step.newHold,
     state: 'requested',
     requestedAt: now,

@@ -7,7 +7,7 @@ import { ApiError } from '../http/api-error';
 import { lockRider } from '../riders/lock-rider';
 import { askProcessor } from './ask-processor';
 import { findCard } from './cards';
-import { customerIdOf, newHoldId } from './ids';
+import { customerIdOf, newProcessorId } from './ids';
 import { withHoldState } from './lifecycle';
 import type { HoldOrder } from './processor';
 import { lockPayment, releaseUnbooked, savePayment } from './records';
@@ -59,7 +59,7 @@ async function recordIntent(
   // The rider has turned to another card while the first had yet to answer.
   if (open) await releaseUnbooked(tx, context, open);
 
-  const id = newHoldId();
+  const id = newProcessorId('pay');
   await tx.insert(payments).values({
     id,
     ...terms,

@@ -12,7 +12,7 @@ const RENEWAL_NOTICE = DAY;
 export type Standing = Pick<PaymentRow, 'goal' | 'holds' | 'pickupAt'>;
 
 export type ProcessorCall = {
-  call: 'authorise' | 'find' | 'capture' | 'void' | 'refund';
+  call: 'authorise' | 'capture' | 'void' | 'refund';
   hold: Hold;
 };
 
@@ -75,7 +75,7 @@ export function nextStep(payment: Standing): Step {
   const toVoid = newestIn(spare, 'authorised');
   if (toVoid) return { call: 'void', hold: toVoid };
   const unanswered = newestIn(holds, 'requested');
-  if (unanswered) return { call: goal === 'void' ? 'find' : 'authorise', hold: unanswered };
+  if (unanswered) return { call: goal === 'void' ? 'void' : 'authorise', hold: unanswered };
 
   if (goal === 'hold') return renewalStep(payment);
   if (goal === 'void' || kept?.state === 'captured') return NOTHING_LEFT;

@@ -1,0 +1,104 @@
+import { eq, gte, isNotNull, or, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+
+import type { Context } from '../context';
+import { WORRYING_FAILURES } from './backoff';
+import type { ProcessorHold } from './processor';
+import { type Hold, type PaymentRow, payments } from './tables';
+
+export type Difference = {
+  kind: 'missing' | 'unknown' | 'amount' | 'state' | 'capture_failed' | 'stuck';
+  holdId: string;
+  tripId: string | null;
+  ours: { amountCents: number; state: string } | null;
+  theirs: { amountCents: number; state: string } | null;
+};
+
+export type Reconciliation = { holdsChecked: number; differences: Difference[] };
+
+const LOOKUPS_AT_ONCE = 8;
+
+/** States in which the rider's money is neither held nor taken. */
+const SPENT = ['abandoned', 'declined', 'lapsed', 'voided'];
+
+function kindOf(
+  payment: PaymentRow,
+  hold: Hold,
+  theirs: ProcessorHold | null,
+): Difference['kind'] | null {
+  if (!theirs)
+    return ['requested', 'abandoned', 'declined'].includes(hold.state) ? null : 'missing';
+  if (theirs.amountCents !== payment.amountCents) return 'amount';
+  if (hold.state === theirs.state) return null;
+  if (SPENT.includes(hold.state) && SPENT.includes(theirs.state)) return null;
+  // The worker is bringing the two together, or will replace the hold when the ride ends.
+  const isInHand =
+    payment.goal === 'hold'
+      ? SPENT.includes(theirs.state) && payment.state === 'lapsed'
+      : payment.dueAt !== null;
+  return isInHand || hold.state === 'requested' ? null : 'state';
+}
+
+async function compare(context: Context, payment: PaymentRow): Promise<Difference[]> {
+  const found = await Promise.all(payment.holds.map(({ id }) => context.processor.findHold(id)));
+  // Read again after the processor, so that a ride that ended meanwhile is no difference.
+  const [now = payment] = await context.db
+    .select()
+    .from(payments)
+    .where(eq(payments.id, payment.id));
+  if (now.updatedAt !== payment.updatedAt) return compare(context, now);
+
+  const { tripId, amountCents } = payment;
+  const differences = payment.holds.flatMap((hold, index): Difference[] => {
+    const theirs = found[index] ?? null;
+    const kind = kindOf(payment, hold, theirs);
+    const ours = { amountCents, state: hold.state };
+    return kind ? [{ kind, holdId: hold.id, tripId, ours, theirs }] : [];
+  });
+  const hasFailed = payment.state === 'capture_failed';
+  if (hasFailed || payment.failures >= WORRYING_FAILURES) {
+    differences.push({
+      kind: hasFailed ? 'capture_failed' : 'stuck',
+      holdId: payment.holds.at(-1)?.id ?? payment.id,
+      tripId,
+      ours: { amountCents, state: payment.state },
+      theirs: found.at(-1) ?? null,
+    });
+  }
+  return differences;
+}
+
+async function isOurs({ db }: Context, { id }: ProcessorHold): Promise<boolean> {
+  const hasHold = sql`${payments.holds} @> ${JSON.stringify([{ id }])}::jsonb`;
+  return (await db.$count(payments, hasHold)) > 0;
+}
+
+/**
+ * Compares with the processor every payment that changed since `since`, and every one that is
+ * unsettled or could not be collected, however old. It changes nothing on either side.
+ */
+export async function reconcile(context: Context, since: number): Promise<Reconciliation> {
+  const listed = await context.processor.listHolds(since);
+  const ours = await context.db
+    .select()
+    .from(payments)
+    .where(
+      or(
+        gte(payments.updatedAt, since),
+        isNotNull(payments.dueAt),
+        eq(payments.goal, 'hold'),
+        eq(payments.state, 'capture_failed'),
+      ),
+    )
+    .orderBy(payments.updatedAt);
+  const compared = await pLimit(LOOKUPS_AT_ONCE).map(ours, (one) => compare(context, one));
+  const differences = compared.flat();
+
+  const known = new Set(ours.flatMap(({ holds }) => holds.map(({ id }) => id)));
+  const strangers = listed.filter(({ id, state }) => !known.has(id) && !SPENT.includes(state));
+  for (const theirs of strangers) {
+    if (await isOurs(context, theirs)) continue;
+    differences.push({ kind: 'unknown', holdId: theirs.id, tripId: null, ours: null, theirs });
+  }
+  return { holdsChecked: known.size + strangers.length, differences };
+}
