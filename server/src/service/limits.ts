@@ -6,8 +6,9 @@ export const MAX_BYTES = {
   serviceFile: MB,
   stopsFile: 20 * MB,
   geoJson: 50 * MB,
-  /** Each table of a feed, unzipped. */
+  /** Unzipped. Stop times, trips and calendar dates are streamed; other tables are held whole. */
   feedTable: 1000 * MB,
+  heldFeedTable: 50 * MB,
   row: MB,
 };
 

@@ -4,7 +4,7 @@ import type { Row } from './row';
 import { printable, quoted, ServiceError } from './service-error';
 
 /** A stop as a table lists it. `code` is what its sign shows, else its id. */
-export type ListedStop = Omit<Stop, 'accessible' | 'twin'> & { code: string };
+export type ListedStop = Omit<Stop, 'accessible' | 'twin'> & { code: string; fareZone: string };
 
 export const STOP_COLUMNS = ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'];
 
@@ -47,6 +47,7 @@ function toStop(row: Row, id: string, usualKind: Stop['kind']): Omit<ListedStop,
   return {
     id,
     code: tidyName(row.get('stop_code')) || id,
+    fareZone: row.get('zone_id'),
     kind: row.choose('kind', { '': usualKind, bus: 'bus', virtual: 'virtual' }),
     name,
     lat: degrees(row, 'stop_lat', 90),

@@ -22,7 +22,7 @@ export function markTwins(stops: ListedStop[]): Stop[] {
       .map(([name, group]) => [name, centreOf(group)]),
   );
 
-  return stops.map(({ code, ...stop }) => {
+  return stops.map(({ code, fareZone, ...stop }) => {
     const centre = centres.get(stop.name.toLowerCase());
     const twin = centre ? { side: compassBetween(centre, stop), code } : null;
     return { ...stop, accessible: stop.access === 'yes', twin };

@@ -22,10 +22,7 @@ export type ZoneFacts = Partial<
 export function resolveZone(file: ServiceFile, facts: ZoneFacts): ServiceZone {
   function need<T>(key: string, value: T | undefined): T {
     if (value !== undefined) return value;
-    throw new ServiceError(
-      file.path,
-      `"${key}" is missing; state it, or name a "feed" that has it`,
-    );
+    throw new ServiceError(file.path, `"${key}" is missing, and no feed gives it`);
   }
 
   const polygon = need('polygon', facts.polygon);
