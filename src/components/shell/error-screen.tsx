@@ -1,0 +1,60 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, type Text as NativeText } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
+import { IconDisc } from '@/components/ui/icon';
+import { ScrollBody } from '@/components/ui/screen-parts';
+import { Surface } from '@/components/ui/surface';
+import { Heading, Text } from '@/components/ui/text';
+import { reportError } from '@/lib/crashes';
+import { moveFocus } from '@/lib/focus';
+import { setPageTitle } from '@/lib/page';
+
+import { AppFrame } from './app-frame';
+
+/** Replaces the whole app after a crash, so it leans on neither the navigator nor server data. */
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const heading = useRef<NativeText>(null);
+  const title = t('shell.crash.title');
+
+  useEffect(() => {
+    reportError(error);
+    void SplashScreen.hideAsync();
+    moveFocus(heading.current);
+  }, [error]);
+
+  useEffect(() => setPageTitle(title), [title]);
+
+  return (
+    <AppFrame>
+      <Surface fill="page" role="main" className="flex-1" style={{ paddingTop: top }}>
+        <ScrollBody
+          footer={<Button label={t('shell.crash.restart')} onPress={() => restartApp(retry)} />}
+        >
+          <Column className="grow justify-center gap-4 py-6">
+            <IconDisc icon={TriangleAlert} fill="warning" isLarge />
+            <Heading ref={heading} level={1}>
+              {title}
+            </Heading>
+            <Text>{t('shell.crash.message')}</Text>
+          </Column>
+        </ScrollBody>
+      </Surface>
+    </AppFrame>
+  );
+}
+
+/** Starts from the first screen, since the one that crashed would most likely crash again. */
+function restartApp(retry: () => Promise<void>): void {
+  if (Platform.OS === 'web') return window.location.assign('/');
+  // The navigator went with the crash, and a new one starts at its first screen.
+  void retry();
+}

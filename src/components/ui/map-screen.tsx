@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '@/hooks/use-layout';
+
+import { Column } from './column';
+import { Screen, type ScreenProps } from './screen';
+import { ScreenFrame, ScrollBody, TitleBlock } from './screen-parts';
+import { StatusStrips } from './status-strips';
+import { Surface } from './surface';
+import { TopBar } from './top-bar';
+
+const MAP_SHARE = 0.4;
+
+export type MapScreenProps = Pick<
+  ScreenProps,
+  'title' | 'subtitle' | 'footer' | 'back' | 'children'
+> & {
+  /** Fills its box. Without one, this is a plain screen. */
+  map: ReactNode;
+  /** Short facts that float over the foot of the map. */
+  chips?: ReactNode;
+};
+
+/** A full-bleed map above a panel. Where room is short the words come first, and the map after. */
+export function MapScreen({ map, chips, children, ...screen }: MapScreenProps): ReactElement {
+  const { title, subtitle, footer, back } = screen;
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const { isShort } = useLayout();
+  const chipRow = chips ? (
+    <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
+      {chips}
+    </View>
+  ) : null;
+
+  if (!map || isShort) {
+    return (
+      <Screen {...screen}>
+        {chipRow}
+        {children}
+        {map ? <View className="h-64 overflow-hidden rounded-3xl">{map}</View> : null}
+      </Screen>
+    );
+  }
+
+  return (
+    <ScreenFrame title={title}>
+      <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
+        <TopBar back={back} buttonFill="card" />
+      </View>
+      <View role="main" className="flex-1">
+        <View className="z-0 bg-surface" style={{ height: height * MAP_SHARE + top }}>
+          {map}
+          <View pointerEvents="box-none" className="absolute inset-x-0 bottom-9">
+            <Column pointerEvents="box-none">{chipRow}</Column>
+          </View>
+        </View>
+        <Surface
+          fill="page"
+          className="-mt-6 w-full max-w-column flex-1 self-center overflow-hidden rounded-t-3xl border-t border-line"
+        >
+          <StatusStrips />
+          <ScrollBody footer={footer}>
+            <Column className="gap-5 py-6">
+              <TitleBlock title={title} subtitle={subtitle} />
+              {children}
+            </Column>
+          </ScrollBody>
+        </Surface>
+      </View>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,114 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  type Text as NativeText,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
+import { moveFocus } from '@/lib/focus';
+import { setPageTitle } from '@/lib/page';
+
+import { Column } from './column';
+import { Surface } from './surface';
+import { Heading, type HeadingProps, Text } from './text';
+
+export type ScreenFrameProps = { title: string; hasDarkTop?: boolean; children: ReactNode };
+
+/** Navigators keep the screens behind this one mounted, so each hides itself from focus there. */
+export function ScreenFrame({ title, hasDarkTop, children }: ScreenFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const isFocused = useIsFocused();
+  const appName = t('common.appName');
+
+  useEffect(() => {
+    if (isFocused) setPageTitle(title === appName ? title : `${title} – ${appName}`);
+  }, [isFocused, title, appName]);
+
+  return (
+    <Surface
+      fill="page"
+      aria-hidden={!isFocused}
+      className="flex-1"
+      style={Platform.OS === 'web' && !isFocused ? { display: 'none' } : undefined}
+    >
+      {isFocused ? <StatusBar style={isDark || hasDarkTop ? 'light' : 'dark'} /> : null}
+      {/* Android draws edge to edge, so it no longer resizes the window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </Surface>
+  );
+}
+
+/** A phone's screen reader ignores a move of focus made during a transition. */
+export const SETTLE_MS = Platform.OS === 'web' ? 0 : 400;
+
+export type ArrivalHeadingProps = HeadingProps & { takesFocus?: boolean };
+
+/** The screen's h1, which takes the focus each time the rider arrives. */
+export function ArrivalHeading({ takesFocus = true, ...rest }: ArrivalHeadingProps): ReactElement {
+  const heading = useRef<NativeText>(null);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused || !takesFocus) return;
+    const timer = setTimeout(() => moveFocus(heading.current), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused, takesFocus]);
+
+  return <Heading ref={heading} level={1} {...rest} />;
+}
+
+export type TitleBlockProps = { title: string; subtitle?: string; takesFocus?: boolean };
+
+export function TitleBlock({ title, subtitle, takesFocus }: TitleBlockProps): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <ArrivalHeading takesFocus={takesFocus}>{title}</ArrivalHeading>
+      {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+export type ScrollBodyProps = {
+  footer?: ReactNode;
+  /** The tab bar below it keeps clear of the home bar already. */
+  isTab?: boolean;
+  children: ReactNode;
+};
+
+/** Content that scrolls above a pinned footer. Where room is short, the footer scrolls too. */
+export function ScrollBody({ footer, isTab, children }: ScrollBodyProps): ReactElement {
+  const { isShort } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const clearance = isTab ? 0 : bottom;
+  const actions = footer ? (
+    <Column className="gap-3 pt-3" style={{ paddingBottom: Math.max(clearance, 16) }}>
+      {footer}
+    </Column>
+  ) : null;
+  return (
+    <>
+      <ScrollView
+        // Lets a keyboard scroll a page that holds no control.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        className="focus-inside shrink grow"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : clearance }}
+      >
+        <View className="grow">{children}</View>
+        {isShort ? actions : null}
+      </ScrollView>
+      {isShort || !actions ? null : <View className="border-t border-line">{actions}</View>}
+    </>
+  );
+}

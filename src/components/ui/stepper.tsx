@@ -1,0 +1,82 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { announce } from '@/lib/announce';
+import { moveFocus } from '@/lib/focus';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+export type StepperProps = {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+  decreaseLabel: string;
+  increaseLabel: string;
+  /** Announced after each press: "2 passengers, total 2 dollars". */
+  spokenValue?: string;
+};
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  decreaseLabel,
+  increaseLabel,
+  spokenValue = `${label}: ${value}`,
+}: StepperProps): ReactElement {
+  const requested = useRef<number>(null);
+  const decrease = useRef<View>(null);
+  const increase = useRef<View>(null);
+
+  useEffect(() => {
+    if (requested.current !== value) return;
+    requested.current = null;
+    // The button just pressed is now disabled, and would drop the focus.
+    if (value === max) moveFocus(decrease.current);
+    if (value === min) moveFocus(increase.current);
+    announce(spokenValue);
+  }, [value, min, max, spokenValue]);
+
+  const step = (by: number): void => {
+    requested.current = value + by;
+    onChange(value + by);
+  };
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      className="flex-row flex-wrap items-center justify-between gap-3"
+    >
+      <Text variant="large">{label}</Text>
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          ref={decrease}
+          icon={Minus}
+          label={decreaseLabel}
+          fill="secondary"
+          isDisabled={value <= min}
+          onPress={() => step(-1)}
+        />
+        <Text variant="section" className="min-w-10 text-center">
+          {value}
+        </Text>
+        <IconButton
+          ref={increase}
+          icon={Plus}
+          label={increaseLabel}
+          fill="secondary"
+          isDisabled={value >= max}
+          onPress={() => step(1)}
+        />
+      </View>
+    </View>
+  );
+}

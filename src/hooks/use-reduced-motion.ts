@@ -1,0 +1,5 @@
+import { useSystemPreferences } from '@/lib/system-preferences';
+
+export function useReducedMotion(): boolean {
+  return useSystemPreferences((preferences) => preferences.lessMotion);
+}

@@ -1,0 +1,6 @@
+import { AccessibilityInfo, type HostInstance } from 'react-native';
+
+/** Moves the screen reader, and in a browser the keyboard too, to an element. */
+export function moveFocus(element: HostInstance | null): void {
+  if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+}
