@@ -11,3 +11,4 @@ function fromPackageRoot(path: string): string {
 export const MIGRATIONS_DIR = fromPackageRoot('server/migrations');
 export const SAMPLE_SERVICE_FILE = fromPackageRoot('server/sample/service.json');
 export const WEB_DIR = fromPackageRoot('dist/web');
+export const CACHE_DIR = fromPackageRoot('node_modules/.cache/rideshare');

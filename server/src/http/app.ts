@@ -1,5 +1,5 @@
-import { SERVER_TIME_HEADER, toIso } from '@rideshare/rules';
-import fastify, { type FastifyBaseLogger } from 'fastify';
+import { SECOND, SERVER_TIME_HEADER, toIso } from '@rideshare/rules';
+import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -10,19 +10,28 @@ import { guardRequest } from '../auth/guard';
 import { authRoutes } from '../auth/routes';
 import type { Context } from '../context';
 import { dispatchRoutes } from '../dispatch/routes';
+import { vehicleRoutes } from '../live/routes';
 import { noticeRoutes } from '../notices/routes';
 import { offerRoutes } from '../offers/routes';
 import { paymentRoutes } from '../payments/routes';
 import { riderRoutes } from '../riders/routes';
 import { serviceRoutes } from '../service/routes';
 import { tripRoutes } from '../trips/routes';
+import { acceptBodies } from './bodies';
+import { applyBrowserPolicy } from './browser-policy';
 import { answerError } from './error-handler';
+import { healthRoutes } from './health';
+import { createLimits, MAX_BODY_BYTES } from './limits';
+import { describeApi } from './openapi';
 import type { App, Routes } from './types';
+import { serveWebApp } from './web-app';
 
 const API_ROUTES: Routes[] = [
+  healthRoutes,
   authRoutes,
   riderRoutes,
   serviceRoutes,
+  vehicleRoutes,
   offerRoutes,
   tripRoutes,
   paymentRoutes,
@@ -31,16 +40,40 @@ const API_ROUTES: Routes[] = [
 ];
 
 export async function buildApp(context: Context, extraRoutes: Routes[] = []): Promise<App> {
+  const { clock, log, settings } = context;
   const app = fastify({
-    loggerInstance: context.log as FastifyBaseLogger,
+    loggerInstance: log as FastifyBaseLogger,
+    // Fastify's own lines hold the query string and the caller's address.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: (_address, hop) => hop < settings.proxyHops,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30 * SECOND,
+    // A call on an open connection is still answered while the server drains.
+    return503OnClosing: false,
+    routerOptions: { maxParamLength: 1000 },
+    frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
+  await applyBrowserPolicy(app, settings);
+  await acceptBodies(app);
+
+  const limits = await createLimits(app);
+  app.addHook('onRequest', limits.byAddress);
   app.addHook('onRequest', (request) => guardRequest(context, request));
+  app.addHook('onRequest', limits.bySession);
   app.addHook('onSend', async (_request, reply) => {
-    reply.header(SERVER_TIME_HEADER, toIso(context.clock.now()));
+    reply.header(SERVER_TIME_HEADER, toIso(clock.now()));
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
   });
+  app.addHook('onResponse', async ({ method, routeOptions, log }, { statusCode, elapsedTime }) => {
+    const call = { method, route: routeOptions.url, status: statusCode };
+    log.info({ ...call, ms: Math.round(elapsedTime) }, 'Answered');
+  });
+
+  await describeApi(app);
   for (const routes of [...extraRoutes, ...API_ROUTES]) routes(app, context);
+  await serveWebApp(app, settings.webDir);
   return app;
 }

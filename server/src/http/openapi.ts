@@ -1,0 +1,56 @@
+import swagger from '@fastify/swagger';
+import { errorBodyShape } from '@rideshare/rules';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { version } from '../../../package.json';
+import type { App } from './types';
+
+const SECURITY = { public: [], dispatch: [{ dispatchKey: [] }], rider: [{ session: [] }] };
+
+const errorResponse = {
+  description: 'An error, named by its code',
+  content: { 'application/json': { schema: { $ref: '#/components/schemas/Error' } } },
+};
+
+/** Describes every route that is added afterwards, from its zod schemas. */
+export async function describeApi(app: App): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'On Demand Rideshare', version },
+      components: {
+        securitySchemes: {
+          session: { type: 'http', scheme: 'bearer', description: "A rider's session token" },
+          dispatchKey: { type: 'http', scheme: 'bearer', description: "The operator's key" },
+        },
+        schemas: { Error: z.toJSONSchema(errorBodyShape) as object },
+      },
+    },
+    transform: (document) => {
+      const { schema, url } = jsonSchemaTransform(document);
+      return {
+        url,
+        schema: {
+          ...schema,
+          tags: url.split('/').slice(1, 2),
+          security: SECURITY[document.route.config?.access ?? 'rider'],
+        },
+      };
+    },
+    transformObject: (document) => {
+      if (!('openapiObject' in document)) return document.swaggerObject;
+      for (const path of Object.values(document.openapiObject.paths ?? {})) {
+        for (const operation of Object.values(path as Record<string, { responses: object }>)) {
+          Object.assign(operation.responses, { default: errorResponse });
+        }
+      }
+      return document.openapiObject;
+    },
+  });
+  app.get(
+    '/openapi.json',
+    { config: { access: 'public' }, schema: { summary: 'This document' } },
+    async () => app.swagger(),
+  );
+}
