@@ -3,7 +3,7 @@ import { findRide, withoutRide } from './progress';
 import { bestInsertion, type Search } from './search';
 import { CAREFUL, type Caution, TIGHT, timelineOf } from './timeline';
 import type { Fleet, Ride, Run } from './types';
-import { isReporting } from './vehicles';
+import { hasDroppedOut, isReporting } from './vehicles';
 import { inSameWindow } from './windows';
 
 export function insertInto(
@@ -18,15 +18,20 @@ export function insertInto(
 
 /** Books a promise: on the vehicle that was quoted if it still can, else on another. */
 export function placeRide(fleet: Fleet, ride: Ride, preferredVehicleId: string): Run | null {
-  const runs = fleet.runs.filter((run) => !ride.isImmediate || isReporting(fleet, run));
-  const preferred = runs.filter(({ vehicle }) => vehicle.id === preferredVehicleId);
+  const isQuoted = ({ vehicle }: Run): boolean => vehicle.id === preferredVehicleId;
+  const able = fleet.runs.filter((run) => !ride.isImmediate || isReporting(fleet, run));
+  // It was reporting when it was quoted, so a gap since then is most likely a dead spot.
+  const brieflySilent = fleet.runs.filter((run) => isQuoted(run) && !hasDroppedOut(fleet, run));
   const search = inSameWindow(ride);
-  const insertion =
-    insertInto(fleet, preferred, search, CAREFUL) ??
-    insertInto(fleet, runs, search, CAREFUL) ??
-    insertInto(fleet, preferred, search, TIGHT) ??
-    insertInto(fleet, runs, search, TIGHT);
-  return insertion && runWith(insertion);
+  for (const runs of [able, brieflySilent]) {
+    for (const caution of [CAREFUL, TIGHT]) {
+      const insertion =
+        insertInto(fleet, runs.filter(isQuoted), search, caution) ??
+        insertInto(fleet, runs, search, caution);
+      if (insertion) return runWith(insertion);
+    }
+  }
+  return null;
 }
 
 /**

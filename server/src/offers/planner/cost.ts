@@ -6,10 +6,10 @@ import { hasRamp } from './vehicles';
 /** Costs are in milliseconds of the new rider's waiting; these say what else is worth as much. */
 export const WEIGHTS = {
   riding: 0.4,
-  driving: 0.7,
+  driving: 0.4,
   othersWaiting: 1,
   othersRiding: 0.3,
-  ramp: 3 * MINUTE,
+  ramp: 6 * MINUTE,
 };
 /** Enough that any vehicle on the road is preferred to one that may not be. */
 const SILENT_VEHICLE = HOUR;

@@ -17,29 +17,35 @@ export type Insertion = Opening & {
   dropoffDelays: number;
 };
 
-/** A rider who is already going to be picked up late may stay so, but not get later. */
+/** A promise that is already at risk, or broken, may stay so but not get worse. */
 function keepsWindow(step: Step, before: Step): boolean {
-  const latest = Math.max(step.visit.ride.windowEnd, before.slowStart);
-  return !isAwaited(step.visit) || step.slowStart <= latest;
+  if (!isAwaited(step.visit)) return true;
+  const { windowEnd } = step.visit.ride;
+  return (
+    step.slowStart <= Math.max(windowEnd, before.slowStart) &&
+    step.start <= Math.max(windowEnd, before.start)
+  );
 }
 
 /**
  * The longest that the ride ending at `steps[end]` could take. That is with boarding as early as
  * allowed, since any wait for a later rider is then longest, so no cancellation can lengthen it.
  */
-function worstRideTime({ now, caution }: Timeline, steps: readonly Step[], end: number): number {
-  const dropoff = steps[end];
-  if (!dropoff) return 0;
-  const { ride } = dropoff.visit;
-  if (ride.boardedAt !== null) return dropoff.slowStart - (ride.boardedAt - ride.boardingTime);
-  const begin = steps.findLastIndex(
+function worstRideTime(now: number, steps: readonly Step[], end: number, slowdown: number): number {
+  const ride = steps[end]?.visit.ride;
+  if (!ride) return 0;
+  // For a party on board there is no pickup to find, and the steps are followed from the first.
+  const pickup = steps.findLastIndex(
     ({ visit }, index) => index < end && visit.ride.tripId === ride.tripId,
   );
-  const boarding = Math.max(ride.windowStart, ride.arrivedAt ?? now);
+  const boarding =
+    ride.boardedAt === null
+      ? Math.max(ride.windowStart, ride.arrivedAt ?? now)
+      : ride.boardedAt - ride.boardingTime;
   let start = boarding;
   let leave = Math.max(now, boarding + ride.boardingTime);
-  for (const { visit, drive } of steps.slice(begin + 1, end + 1)) {
-    start = startOf(visit, leave, drive, caution.slowdown);
+  for (const { visit, drive } of steps.slice(pickup + 1, end + 1)) {
+    start = startOf(visit, leave, drive, slowdown);
     leave = Math.max(leave, start + visit.ride.boardingTime);
   }
   return start - boarding;
@@ -50,11 +56,19 @@ function keepsRideTimes(timeline: Timeline, index: number, changed: readonly Ste
   let lastEmpty = index;
   while (lastEmpty > 0 && departureBefore(timeline, lastEmpty).load.seats > 0) lastEmpty -= 1;
   const steps = [...timeline.steps.slice(lastEmpty, index), ...changed];
+  const { now, caution, run } = timeline;
   return changed.every(({ visit }, offset) => {
     if (visit.kind === 'pickup') return true;
-    const rideTime = worstRideTime(timeline, steps, index - lastEmpty + offset);
-    if (rideTime <= visit.ride.longestRide) return true;
-    return rideTime <= worstRideTime(timeline, timeline.steps, timeline.run.visits.indexOf(visit));
+    const rideTime = (slowdown: number): number =>
+      worstRideTime(now, steps, index - lastEmpty + offset, slowdown);
+    const { longestRide } = visit.ride;
+    if (rideTime(caution.slowdown) <= longestRide) return true;
+    const allowed = (slowdown: number): number =>
+      Math.max(
+        longestRide,
+        worstRideTime(now, timeline.steps, run.visits.indexOf(visit), slowdown),
+      );
+    return [caution.slowdown, 1].every((slowdown) => rideTime(slowdown) <= allowed(slowdown));
   });
 }
 

@@ -4,7 +4,7 @@ import type { Service } from '../../service/service';
 import { rideOf } from './insertion';
 import { boardingTimeFor, longestRideFor } from './ride-terms';
 import { findPlacements } from './search';
-import { type Candidate, shortlist } from './shortlist';
+import { type Candidate, confirmedFirst, shortlist } from './shortlist';
 import { chooseStops, type StopPair } from './stops';
 import { CAREFUL, type Timeline, timelineOf } from './timeline';
 import { travelTime } from './travel';
@@ -110,7 +110,6 @@ export function planOffers(fleet: Fleet, service: Service, ask: Ask): PlannedOff
   const offersBetween = (pairs: readonly StopPair[]): PlannedOffer[] =>
     shortlist(pairs.flatMap((pair) => candidatesFor(quote, pair)));
 
-  const confirmed = offersBetween(stops.confirmed);
-  const offers = confirmed.length > 0 ? confirmed : offersBetween(stops.usable);
+  const offers = confirmedFirst(offersBetween(stops.confirmed), offersBetween(stops.usable));
   return offers.length > 0 ? offers : { code: 'no_vehicle' };
 }

@@ -3,7 +3,7 @@ import { GIVE_UP_AFTER, MINUTE } from '@rideshare/rules';
 import { insertInto } from './assign';
 import { type Insertion, rideOf, runWith } from './insertion';
 import { findRide, withoutRide, withRideChanged } from './progress';
-import { CAREFUL, type Step, TIGHT, timelineOf } from './timeline';
+import { CAREFUL, dropoffUnderWay, type Step, TIGHT, timelineOf } from './timeline';
 import type { Fleet, Repair, Ride, Run } from './types';
 import { hasDroppedOut, isReporting, isRetired } from './vehicles';
 import { isAwaited } from './visits';
@@ -43,17 +43,21 @@ function troubleAt(fleet: Fleet, run: Run, { visit, start }: Step): Trouble | nu
 }
 
 function troublesIn(fleet: Fleet, run: Run): Trouble[] {
-  return timelineOf(fleet, run, TIGHT).steps.flatMap((step) => troubleAt(fleet, run, step) ?? []);
+  const timeline = timelineOf(fleet, run, TIGHT);
+  // A drop-off under way may be nearly over, and no rider should be told of a delay that is not one.
+  const leaving = dropoffUnderWay(timeline);
+  const { steps } = leaving ? timelineOf(fleet, withoutRide(run, leaving.tripId), TIGHT) : timeline;
+  return steps.flatMap((step) => troubleAt(fleet, run, step) ?? []);
 }
 
 /** The runs that may take a troubled ride, its own without it. */
 function takersOf(fleet: Fleet, { run, ride, isStranded }: Trouble): Run[] {
   const own = withoutRide(run, ride.tripId);
   if (ride.isPinned && !isStranded) return [own];
-  const isFarOff = ride.windowStart - fleet.now > TAKE_OVER_WITHIN;
-  const canBeCountedOn = (other: Run): boolean =>
-    isFarOff || isReporting(fleet, other) || (isRetired(run) && !hasDroppedOut(fleet, other));
-  const others = fleet.runs.filter((other) => other !== run && canBeCountedOn(other));
+  const isAnyBetter = isRetired(run) || ride.windowStart - fleet.now > TAKE_OVER_WITHIN;
+  const others = fleet.runs.filter(
+    (other) => other !== run && (isAnyBetter || isReporting(fleet, other)),
+  );
   return isStranded ? others : [own, ...others];
 }
 
@@ -97,7 +101,9 @@ function remedy(fleet: Fleet, trouble: Trouble): { runs: Run[]; ride: Ride } {
     return { runs: [withoutRide(run, ride.tripId), runWith(insertion)], ride: rideOf(insertion) };
   }
   if (!isWindowLost(fleet, trouble)) return { runs: [], ride };
-  const delayed = { ...withWindowFrom(ride, floorToMinute(expected)), wasDelayed: true };
+  // The new window opens a little early, so that a vehicle that makes up time need not wait.
+  const windowStart = floorToMinute(expected - windowLengthOf(ride) / 5);
+  const delayed = { ...withWindowFrom(ride, windowStart), wasDelayed: true };
   return { runs: [withRideChanged(run, delayed)], ride: delayed };
 }
 

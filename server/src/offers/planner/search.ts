@@ -1,16 +1,19 @@
-import { SECOND } from '@rideshare/rules';
-
 import { costOf, estimateCost } from './cost';
 import { type Insertion, insertionsAt, type Opening } from './insertion';
-import { departureBefore, driveTo, type Step, stepTo, type Timeline } from './timeline';
+import {
+  departureBefore,
+  driveTo,
+  dropoffUnderWay,
+  type Step,
+  stepTo,
+  type Timeline,
+} from './timeline';
 import type { Ride } from './types';
 import { canCarry } from './vehicles';
 import { isAwaited, isReached } from './visits';
 
 /** Bounds the work on a large fleet. Openings are tried in order of promise. */
 const ENOUGH_OPENINGS = 12;
-/** This near a drop-off, its riders may already be getting out. */
-const AT_THE_STOP = 10 * SECOND;
 
 export type Search = {
   /** Its window is the earliest that is wanted. */
@@ -24,9 +27,9 @@ export type Search = {
 export type Placement = { insertion: Insertion; cost: number };
 
 /** How many steps at the head of a run nothing may go before. */
-function committedSteps({ steps, now, caution }: Timeline): number {
-  const isStandingAtFirst = steps[0]?.visit.kind === 'dropoff' && steps[0].drive < AT_THE_STOP;
-  let count = isStandingAtFirst ? 1 : 0;
+function committedSteps(timeline: Timeline): number {
+  const { steps, now, caution } = timeline;
+  let count = dropoffUnderWay(timeline) ? 1 : 0;
   for (const [index, { visit, start }] of steps.entries()) {
     if (!isReached(visit) && start >= now + caution.committedWithin) break;
     if (visit.kind === 'pickup') count = index + 1;

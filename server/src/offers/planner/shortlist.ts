@@ -40,6 +40,10 @@ function reasonsFor(offer: PlannedOffer, offers: readonly PlannedOffer[]): Offer
   );
 }
 
+function labelled(offers: readonly PlannedOffer[]): PlannedOffer[] {
+  return offers.map((offer) => ({ ...offer, reasons: reasonsFor(offer, offers) }));
+}
+
 /** The cheapest candidate at the nearest stop, and those that trade one thing for another. */
 export function shortlist(candidates: readonly Candidate[]): PlannedOffer[] {
   const [first] = candidates.toSorted(
@@ -62,7 +66,19 @@ export function shortlist(candidates: readonly Candidate[]): PlannedOffer[] {
     if (addsSomething && spoilsNone) offers.push(offer);
     if (offers.length === MOST_OFFERS) break;
   }
-  return offers
-    .map((offer) => ({ ...offer, reasons: reasonsFor(offer, offers) }))
-    .sort((a, b) => a.ride.windowStart - b.ride.windowStart || a.etaDropoff - b.etaDropoff);
+  return labelled(offers).sort(
+    (a, b) => a.ride.windowStart - b.ride.windowStart || a.etaDropoff - b.etaDropoff,
+  );
+}
+
+/** Confirmed step-free stops come first, but a rider may rather chance a much nearer one. */
+export function confirmedFirst(
+  confirmed: readonly PlannedOffer[],
+  anyUsable: readonly PlannedOffer[],
+): PlannedOffer[] {
+  const isNearest = (offer: PlannedOffer): boolean => offer.reasons.includes(WALKING.reason);
+  const [sure, nearest] = [confirmed.find(isNearest), anyUsable.find(isNearest)];
+  if (!sure) return [...anyUsable];
+  if (!nearest || !clearlyBeats(nearest, sure, WALKING)) return [...confirmed];
+  return labelled([sure, nearest]);
 }

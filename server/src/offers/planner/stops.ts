@@ -9,6 +9,8 @@ const STOPS_LOOKED_AT = 16;
 const MOST_PICKUP_STOPS = 4;
 /** Pickup stops closer together than this would make the same offer twice. */
 const STOP_SPACING_METRES = 150;
+/** Nobody wants a van to the stop across the street. */
+const SHORTEST_RIDE_METRES = 50;
 
 export type Walk = { stop: Stop; metres: number };
 export type StopPair = { pickup: Walk; dropoff: Walk };
@@ -57,7 +59,9 @@ function pairUp(ask: Ask, pickups: readonly Walk[], dropoffs: readonly Walk[]): 
   const most = ask.arrangements.nearestStopOnly ? 1 : MOST_PICKUP_STOPS;
   const pairs: StopPair[] = [];
   for (const pickup of pickups) {
-    const dropoff = dropoffs.find(({ stop }) => stop.id !== pickup.stop.id);
+    const dropoff = dropoffs.find(
+      ({ stop }) => metresBetween(pickup.stop, stop) >= SHORTEST_RIDE_METRES,
+    );
     if (!dropoff || pickup.metres + dropoff.metres >= wholeWay) continue;
     const isApart = (pair: StopPair): boolean =>
       metresBetween(pair.pickup.stop, pickup.stop) >= STOP_SPACING_METRES;

@@ -1,8 +1,8 @@
-import { ARRIVING_WITHIN, type Point } from '@rideshare/rules';
+import { ARRIVING_WITHIN, type Point, SECOND } from '@rideshare/rules';
 
 import type { TravelModel } from '../../service/service';
 import { timeToCover, travelTime } from './travel';
-import type { Fleet, Run, Visit } from './types';
+import type { Fleet, Ride, Run, Visit } from './types';
 import { isReporting, type Load } from './vehicles';
 import { isAwaited, isReached, loadAfter, outlineOf, placeOf } from './visits';
 
@@ -17,6 +17,8 @@ export type Caution = {
 export const CAREFUL: Caution = { slowdown: 1.2, committedWithin: ARRIVING_WITHIN };
 /** The last resort for keeping a promise that has already been made. */
 export const TIGHT: Caution = { slowdown: 1, committedWithin: 0 };
+
+const AT_THE_STOP = 10 * SECOND;
 
 /** A vehicle about to drive on. Each time is kept twice: as expected, and in slow traffic. */
 export type Departure = {
@@ -103,6 +105,11 @@ export function timelineOf(fleet: Fleet, run: Run, caution: Caution): Timeline {
 
 export function departureBefore(timeline: Timeline, index: number): Departure {
   return index === 0 ? timeline.outset : (timeline.steps[index - 1] ?? timeline.outset);
+}
+
+/** The ride whose party may be getting out now. Nobody reports when that began. */
+export function dropoffUnderWay({ steps: [first] }: Timeline): Ride | null {
+  return first?.visit.kind === 'dropoff' && first.drive < AT_THE_STOP ? first.visit.ride : null;
 }
 
 export type Forecast = { visit: Visit; arrival: number; start: number };
