@@ -33,7 +33,7 @@ function describe({ holdsChecked, differences }: Reconciliation): string {
       `${holdId}  ${MEANINGS[kind]}. Ours: ${describeSide(ours)}. ` +
       `Processor: ${describeSide(theirs)}.${tripId ? ` Trip ${tripId}.` : ''}`,
   );
-  return [...lines, `Holds checked: ${holdsChecked}. Differences: ${lines.length}.`].join('\n');
+  return [...lines, `Holds checked: ${holdsChecked}. To look into: ${lines.length}.`].join('\n');
 }
 
 export function addPaymentsCommand(program: Command, withContext: WithContext): void {
@@ -52,7 +52,8 @@ export function addPaymentsCommand(program: Command, withContext: WithContext): 
           },
         );
         console.log(json ? JSON.stringify(result, null, 2) : describe(result));
-        if (result.differences.length > 0) process.exitCode = 1;
+        // A lost fare is listed for ever, but the books agree on it.
+        if (result.differences.some(({ kind }) => kind !== 'capture_failed')) process.exitCode = 1;
       }),
     );
 }

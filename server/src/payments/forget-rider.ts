@@ -2,24 +2,20 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { trips } from '../trips/tables';
 import { customerIdOf } from './ids';
 import { releaseUnbooked } from './records';
 import { cardRemovals, paymentMethods, payments } from './tables';
 
 /**
- * The payments' part of deleting an account; the caller holds the rider's lock. Amounts stay for
- * the operator's books. The processor's ids stay until the last fare is settled, and the worker
- * then removes the customer there.
+ * The payments' part of deleting an account. The caller has locked the rider and deleted the trips,
+ * which keeps the order of locks. Amounts stay for the operator's books. The processor's ids stay
+ * until the last fare is settled, and the worker then removes the customer there.
  */
 export async function forgetRiderPayments(
   tx: Transaction,
   context: Context,
   riderId: string,
 ): Promise<void> {
-  // The worker locks a trip and then its payment, so the other order could deadlock with it.
-  await tx.select({ id: trips.id }).from(trips).where(eq(trips.riderId, riderId)).for('update');
-
   const isRiders = eq(payments.riderId, riderId);
   const isHeld = and(isRiders, eq(payments.goal, 'hold'));
   for (const payment of await tx.select().from(payments).where(isHeld).for('update')) {

@@ -1,4 +1,5 @@
-import { eq, gte, isNotNull, or, sql } from 'drizzle-orm';
+import { HOUR } from '@rideshare/rules';
+import { eq, gte, isNotNull, or } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
 import type { Context } from '../context';
@@ -17,6 +18,8 @@ export type Difference = {
 export type Reconciliation = { holdsChecked: number; differences: Difference[] };
 
 const LOOKUPS_AT_ONCE = 8;
+/** Our records are read from this much earlier, in case the processor's clock is ahead of ours. */
+const CLOCK_ALLOWANCE = HOUR;
 
 /** States in which the rider's money is neither held nor taken. */
 const SPENT = ['abandoned', 'declined', 'lapsed', 'voided'];
@@ -68,11 +71,6 @@ async function compare(context: Context, payment: PaymentRow): Promise<Differenc
   return differences;
 }
 
-async function isOurs({ db }: Context, { id }: ProcessorHold): Promise<boolean> {
-  const hasHold = sql`${payments.holds} @> ${JSON.stringify([{ id }])}::jsonb`;
-  return (await db.$count(payments, hasHold)) > 0;
-}
-
 /**
  * Compares with the processor every payment that changed since `since`, and every one that is
  * unsettled or could not be collected, however old. It changes nothing on either side.
@@ -84,7 +82,7 @@ export async function reconcile(context: Context, since: number): Promise<Reconc
     .from(payments)
     .where(
       or(
-        gte(payments.updatedAt, since),
+        gte(payments.updatedAt, since - CLOCK_ALLOWANCE),
         isNotNull(payments.dueAt),
         eq(payments.goal, 'hold'),
         eq(payments.state, 'capture_failed'),
@@ -97,7 +95,6 @@ export async function reconcile(context: Context, since: number): Promise<Reconc
   const known = new Set(ours.flatMap(({ holds }) => holds.map(({ id }) => id)));
   const strangers = listed.filter(({ id, state }) => !known.has(id) && !SPENT.includes(state));
   for (const theirs of strangers) {
-    if (await isOurs(context, theirs)) continue;
     differences.push({ kind: 'unknown', holdId: theirs.id, tripId: null, ours: null, theirs });
   }
   return { holdsChecked: known.size + strangers.length, differences };

@@ -24,7 +24,7 @@ export function createClient(url: string, apiKey: string, signal: AbortSignal): 
   return async (method, path, shape, body) => {
     const response = await fetch(`${url.replace(/\/$/, '')}${path}`, {
       method,
-      headers: { 'api-key': apiKey, 'content-type': 'application/json' },
+      headers: { 'api-key': apiKey, ...(body && { 'content-type': 'application/json' }) },
       body: body && JSON.stringify(body),
       // A redirect would carry the key to another address.
       redirect: 'error',
