@@ -9,32 +9,37 @@ import { sessions } from './tables';
 
 export type Session = { id: string; expiresAt: number; rider: RiderRow };
 
-const SESSION_LIFETIME = 90 * DAY;
+export const SESSION_LIFETIME = 90 * DAY;
 
 export function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('hex');
 }
 
-/** Starts a session for a proven email address, making the rider on first use. */
-export async function signIn(
-  { db, clock }: Context,
-  email: string,
-): Promise<{ token: string; riderId: string }> {
+/** The rider with a proven email address, who is made on first use. */
+export async function riderWithEmail({ db, clock }: Context, email: string): Promise<RiderRow> {
   const [rider] = await db
     .insert(riders)
     .values({ id: randomUUID(), authSubject: randomUUID(), email, createdAt: clock.now() })
     .onConflictDoUpdate({ target: riders.email, set: { email } })
-    .returning({ id: riders.id });
+    .returning();
   if (!rider) throw new Error('The rider was not stored');
+  return rider;
+}
+
+export async function signIn(
+  context: Context,
+  email: string,
+): Promise<{ token: string; riderId: string }> {
+  const { id: riderId } = await riderWithEmail(context, email.toLowerCase());
   const token = randomBytes(32).toString('base64url');
-  await db
-    .insert(sessions)
-    .values({
-      id: hashSecret(token),
-      riderId: rider.id,
-      expiresAt: clock.now() + SESSION_LIFETIME,
-    });
-  return { token, riderId: rider.id };
+  const expiresAt = context.clock.now() + SESSION_LIFETIME;
+  await context.db.insert(sessions).values({ id: hashSecret(token), riderId, expiresAt });
+  return { token, riderId };
+}
+
+export async function signOut({ db, live }: Context, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  live.endSessions([sessionId]);
 }
 
 export async function findSession({ db, clock }: Context, token: string): Promise<Session | null> {

@@ -1,4 +1,4 @@
-import type { ErrorBody, ErrorCode, ErrorDetails } from '@rideshare/rules';
+import type { ErrorBody, ErrorCode, ErrorDetails, Refusal } from '@rideshare/rules';
 
 const ERRORS: Record<ErrorCode, [status: number, message: string]> = {
   invalid_input: [400, 'The request is malformed.'],
@@ -39,4 +39,8 @@ export class ApiError extends Error {
     this.statusCode = statusCode;
     this.body = { error: { ...problem, message: this.message } };
   }
+}
+
+export function refuseIf(refusal: Refusal | null): void {
+  if (refusal) throw new ApiError(refusal);
 }
