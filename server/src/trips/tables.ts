@@ -10,6 +10,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { instant } from '../db/columns';
+import type { Ride } from '../offers/planner/types';
 import { riders } from '../riders/tables';
 
 export const trips = pgTable(
@@ -32,6 +33,8 @@ export const trips = pgTable(
     needs: text().array().$type<AccessibilityNeed[]>().notNull(),
     /** The offer as it was sold: stops, promised window, fare and terms. It never changes. */
     sold: jsonb().$type<Journey>().notNull(),
+    /** The same promise in the planner's terms, to put it back after a mistaken no-show. */
+    ride: jsonb().$type<Ride>().notNull(),
     /** The planned vehicle. Riders see it once the trip is dispatched. */
     vehicle: jsonb().$type<FleetVehicle>().notNull(),
     pickupWindowStart: instant().notNull(),

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  arrangementsFor,
+  calculateFare,
+  checkTripRequest,
+  DAY,
+  endsOf,
+  type Fare,
+  requestedInstant,
+  type ServiceZone,
+  toIso,
+  type TripRequestInput,
+} from '@rideshare/rules';
+import { and, eq, lt } from 'drizzle-orm';
+
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { readFleet } from '../fleet/read-fleet';
+import { ApiError, refuseIf } from '../http/api-error';
+import type { RiderRow } from '../riders/tables';
+import { hasRamp, planOffers } from './planner';
+import type { PlannedOffer } from './planner/types';
+import { type RequestRow, requests, type StoredOffer } from './tables';
+
+/** A request holds a rider's exact points, so it is kept only while a retry may still need it. */
+const REQUEST_LIFETIME = DAY;
+
+function toStoredOffer(offer: PlannedOffer, fare: Fare, zone: ServiceZone): StoredOffer {
+  const { ride, vehicle, reasons, pickupStop, dropoffStop } = offer;
+  return {
+    ride,
+    reasons,
+    vehicleId: vehicle.id,
+    journey: {
+      pickupStopId: pickupStop.id,
+      dropoffStopId: dropoffStop.id,
+      pickupStop,
+      dropoffStop,
+      pickupWindowStart: toIso(ride.windowStart),
+      pickupWindowEnd: toIso(ride.windowEnd),
+      etaDropoff: toIso(offer.etaDropoff),
+      walkMetres: offer.walkMetres,
+      walkMinutes: offer.walkMinutes,
+      dropoffWalkMetres: offer.dropoffWalkMetres,
+      dropoffWalkMinutes: offer.dropoffWalkMinutes,
+      hasRamp: hasRamp(vehicle),
+      fareCents: fare.totalCents,
+      fare,
+      chargeLateCancellation: zone.chargeLateCancellation,
+    },
+  };
+}
+
+/** Plans and stores a request's offers. They reserve nothing. */
+export async function createRequest(
+  context: Context,
+  rider: RiderRow,
+  input: TripRequestInput,
+): Promise<RequestRow> {
+  const { db, clock, service } = context;
+  const now = clock.now();
+  refuseIf(checkTripRequest(service.zone, rider, input, now));
+
+  const needs = rider.accessibilityNeeds;
+  const planned = planOffers(await readFleet(db, context), service, {
+    ...endsOf(input),
+    requestedTime: requestedInstant(input),
+    needs,
+    arrangements: arrangementsFor(needs, input),
+  });
+  if (!Array.isArray(planned)) throw new ApiError(planned);
+
+  const fare = calculateFare(service.zone, rider, input, now);
+  const offers = planned.map((offer) => toStoredOffer(offer, fare, service.zone));
+  const request = { id: randomUUID(), riderId: rider.id, input, needs, offers, createdAt: now };
+  await db.insert(requests).values(request);
+  return request;
+}
+
+export async function readRequest(db: Database, riderId: string, id: string): Promise<RequestRow> {
+  const [request] = await db
+    .select()
+    .from(requests)
+    .where(and(eq(requests.id, id), eq(requests.riderId, riderId)));
+  if (!request) throw new ApiError({ code: 'not_found' });
+  return request;
+}
+
+export async function sweepRequests({ db, clock }: Context): Promise<void> {
+  await db.delete(requests).where(lt(requests.createdAt, clock.now() - REQUEST_LIFETIME));
+}
