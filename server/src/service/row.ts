@@ -26,7 +26,10 @@ export class Row {
 
   /** The meaning of a cell that must hold one of a few codes. */
   choose<T>(column: string, meanings: Record<string, T>): T {
-    const code = this.get(column).toLowerCase();
+    // A column of whole numbers with blanks in it is often exported as 1.0 and 2.0.
+    const code = this.get(column)
+      .toLowerCase()
+      .replace(/[.,]0+$/, '');
     if (Object.hasOwn(meanings, code)) return meanings[code] as T;
     throw this.refusal(column, `one of ${Object.keys(meanings).filter(Boolean).join(', ')}`);
   }

@@ -36,7 +36,10 @@ function calendarWarnings(schedule: Schedule | null, file: ServiceFile, today: s
     : [];
 }
 
-/** A fare rule may name a zone's own `zone_id`, or that of a stop where a ride starts or ends. */
+/**
+ * Each route needs a fare within each of its places, by that place's own `zone_id`. A ride that
+ * may touch any `zone_id` in the service is added, so that a second price between places is seen.
+ */
 function ridesOf(
   windows: PickupWindow[],
   placeIds: Set<string>,
@@ -44,15 +47,22 @@ function ridesOf(
   stops: ListedStop[],
   { agencyIdByRoute }: Operator,
 ): Ride[] {
-  const fareZones = new Set([
-    ...[...placeIds].map((id) => String(zones.get(id)?.properties?.zone_id ?? id)),
-    ...stops.map(({ fareZone }) => fareZone),
-  ]);
-  return [...new Set(windows.map(({ routeId }) => routeId))].map((routeId) => ({
-    routeId,
-    agencyId: agencyIdByRoute.get(routeId) ?? '',
-    fareZones,
-  }));
+  const fareZones = new Map(stops.map(({ id, fareZone }) => [id, fareZone]));
+  for (const id of placeIds) {
+    if (zones.has(id)) fareZones.set(id, String(zones.get(id)?.properties?.zone_id ?? id));
+  }
+  return [...new Set(windows.map(({ routeId }) => routeId))].flatMap((routeId) => {
+    const served = windows
+      .flatMap((window) => (window.routeId === routeId ? window.placeIds : []))
+      .filter((id) => placeIds.has(id));
+    const within = [...new Set(served.map((id) => fareZones.get(id) ?? ''))].map((id) => [id]);
+    const agencyId = agencyIdByRoute.get(routeId) ?? '';
+    return [...within, fareZones.values()].map((ids) => ({
+      routeId,
+      agencyId,
+      fareZones: new Set(ids),
+    }));
+  });
 }
 
 /** What a GTFS-Flex feed says of the service. `statedPolygon` takes the place of its zones' outline. */
