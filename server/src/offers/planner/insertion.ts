@@ -45,7 +45,7 @@ function worstRideTime(now: number, steps: readonly Step[], end: number, slowdow
   let start = boarding;
   let leave = Math.max(now, boarding + ride.boardingTime);
   for (const { visit, drive } of steps.slice(pickup + 1, end + 1)) {
-    start = startOf(visit, leave, drive, slowdown);
+    start = startOf(visit, leave, drive * slowdown);
     leave = Math.max(leave, start + visit.ride.boardingTime);
   }
   return start - boarding;

@@ -52,19 +52,14 @@ export function driveTo(travel: TravelModel, from: Departure, place: Point): num
 }
 
 /** When service at a visit starts, for a vehicle that is free to set off at `leave`. */
-export function startOf(visit: Visit, leave: number, drive: number, slowdown: number): number {
-  const arrival = leave + drive * slowdown;
-  if (visit.kind === 'dropoff') return arrival;
-  const { windowStart, windowEnd, arrivedAt } = visit.ride;
-  if (arrivedAt !== null) return Math.max(arrivedAt, windowStart);
-  // A vehicle with time in hand sets off just in time, so slow traffic still makes it later.
-  const lost = Math.min(drive * (slowdown - 1), (windowEnd - windowStart) / 2);
-  return Math.max(arrival, windowStart + lost);
+export function startOf({ kind, ride }: Visit, leave: number, drive: number): number {
+  if (kind === 'dropoff') return leave + drive;
+  return Math.max(ride.arrivedAt ?? leave + drive, ride.windowStart);
 }
 
 export function stepTo(from: Departure, visit: Visit, drive: number, caution: Caution): Step {
-  const start = startOf(visit, from.leave, drive, 1);
-  const slowStart = startOf(visit, from.slowLeave, drive, caution.slowdown);
+  const start = startOf(visit, from.leave, drive);
+  const slowStart = startOf(visit, from.slowLeave, drive * caution.slowdown);
   return {
     visit,
     drive,
