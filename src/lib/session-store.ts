@@ -9,10 +9,17 @@ type SessionState = {
   /** Kept here so that the first screen is chosen without waiting for the server. */
   hasProfile: boolean;
   wasExpired: boolean;
+  wasDeleted: boolean;
   isLoaded: boolean;
 };
 
-export const NO_SESSION = { token: null, riderId: null, hasProfile: false, wasExpired: false };
+export const NO_SESSION = {
+  token: null,
+  riderId: null,
+  hasProfile: false,
+  wasExpired: false,
+  wasDeleted: false,
+};
 
 export const useSessionStore = create<SessionState>()(
   persist((): SessionState => ({ ...NO_SESSION, isLoaded: false }), {

@@ -29,15 +29,15 @@ export async function beginSession(token: string): Promise<void> {
   dropRiderQueries();
   queryClient.setQueryData(riderKey, rider);
   useSessionStore.setState({
+    ...NO_SESSION,
     token,
     riderId: rider.id,
     hasProfile: rider.firstName !== '',
-    wasExpired: false,
   });
 }
 
-export async function clearDevice(): Promise<void> {
-  useSessionStore.setState(NO_SESSION);
+export async function clearDevice({ wasDeleted = false } = {}): Promise<void> {
+  useSessionStore.setState({ ...NO_SESSION, wasDeleted });
   await forgetRider();
 }
 

@@ -12,18 +12,24 @@ export const tripKeys = {
   one: (id: string) => ['trips', 'one', id] as const,
 };
 
+type TripListener = (trip: Trip, before: Trip) => void;
+const listeners = new Set<TripListener>();
+
+/** Hears each new version of a trip that was already known. Answers the way to stop. */
+export function onTripChange(listener: TripListener): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 export function cachedTrip(id: string): Trip | undefined {
   return queryClient.getQueryData<Trip>(tripKeys.one(id));
 }
 
+// A trip that no screen shows must still be remembered, or its next change would seem its first.
+queryClient.setQueryDefaults([...tripKeys.all, 'one'], { gcTime: Infinity });
+
 function cachedUpcoming(): Trip[] | undefined {
   return queryClient.getQueryData<Trip[]>(tripKeys.upcoming);
-}
-
-/** Answers and socket events overtake each other; the version says which is later. */
-function newestOf(trip: Trip): Trip {
-  const known = cachedTrip(trip.id);
-  return known && known.version > trip.version ? known : trip;
 }
 
 function asUpcoming(trips: Trip[]): Trip[] {
@@ -46,11 +52,14 @@ function storeInPast(trip: Trip): void {
 export function storeTrip(received: Trip): Trip {
   // An answer can arrive after its rider has signed out.
   if (received.riderId !== useSessionStore.getState().riderId) return received;
-  const trip = newestOf(received);
+  const known = cachedTrip(received.id);
+  // Answers and socket events overtake each other; the version says which is later.
+  const trip = known && known.version > received.version ? known : received;
   queryClient.setQueryData(tripKeys.one(trip.id), trip);
   const others = cachedUpcoming()?.filter(({ id }) => id !== trip.id);
   if (others) queryClient.setQueryData(tripKeys.upcoming, asUpcoming([...others, trip]));
   if (!isActive(trip.state)) storeInPast(trip);
+  if (known && trip.version > known.version) listeners.forEach((hear) => hear(trip, known));
   return trip;
 }
 

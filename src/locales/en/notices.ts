@@ -1,0 +1,42 @@
+import type { NoticeType } from '@rideshare/rules';
+
+export const notices = {
+  channel: 'Ride updates',
+  dismiss: 'Dismiss this notice',
+  van: 'Color: {{colour}}. Plate: {{plate}}.',
+  titles: {
+    dispatched: 'Your van is on its way',
+    arriving: 'Your van is almost there',
+    arrived: 'Your van is here',
+    delayed: 'Your van is running late',
+    reassigned: 'You have a different van',
+    cancelled: 'We had to cancel your ride',
+    reminder: 'Your ride is coming up',
+    payment_problem: 'There is a problem with your card',
+    paratransit_approved: 'Your paratransit ID is approved',
+    paratransit_rejected: 'Your paratransit ID was not approved',
+    paratransit_expiring: 'Your paratransit approval ends soon',
+    paratransit_expired: 'Your paratransit approval has ended',
+  } satisfies Record<NoticeType, string>,
+  bodies: {
+    dispatched: '{{van}} Pickup {{window}} at {{stop}}.',
+    arriving: '{{van}} Be ready at {{stop}}.',
+    arrived: '{{van}} It waits until {{until}} at {{stop}}.',
+    delayed: 'Pickup is now {{window}} at {{stop}}. You can cancel for free.',
+    reassigned: '{{van}} Pickup {{window}} at {{stop}}.',
+    cancelled: 'You were not charged. You can book another ride.',
+    reminder: 'Pickup {{window}} at {{stop}}.',
+    payment_problem: 'Your ride is still booked. We will try your card again.',
+    paratransit_approved: 'You can now choose enhanced options when you book.',
+    paratransit_rejected: 'You can still ride. See Paratransit status for whom to call.',
+    paratransit_expiring: 'See Paratransit status for the date and how to renew.',
+    paratransit_expired: 'Rides that you have booked keep their options.',
+  } satisfies Record<NoticeType, string>,
+  paymentFailed: 'We could not charge your card for this ride. See Help for whom to call.',
+  states: {
+    onboard: 'You are on board, going to {{stop}}.',
+    completed: 'You have arrived at {{stop}}. Your ride has ended.',
+    no_show: 'You missed this ride. The van has left.',
+    cancelled: 'Your ride is canceled.',
+  },
+};

@@ -1,0 +1,42 @@
+import type { notices as en } from '../en/notices';
+
+export const notices: typeof en = {
+  channel: 'Avisos del viaje',
+  dismiss: 'Cerrar este aviso',
+  van: 'Color: {{colour}}. Placa: {{plate}}.',
+  titles: {
+    dispatched: 'Su camioneta va en camino',
+    arriving: 'Su camioneta está por llegar',
+    arrived: 'Su camioneta ya llegó',
+    delayed: 'Su camioneta viene con retraso',
+    reassigned: 'Cambió su camioneta',
+    cancelled: 'Tuvimos que cancelar su viaje',
+    reminder: 'Se acerca su viaje',
+    payment_problem: 'Hay un problema con su tarjeta',
+    paratransit_approved: 'Se aprobó su ID de paratránsito',
+    paratransit_rejected: 'No se aprobó su ID de paratránsito',
+    paratransit_expiring: 'Su aprobación de paratránsito vence pronto',
+    paratransit_expired: 'Su aprobación de paratránsito venció',
+  },
+  bodies: {
+    dispatched: '{{van}} Recogida {{window}} en {{stop}}.',
+    arriving: '{{van}} Espérela en {{stop}}.',
+    arrived: '{{van}} Hora límite para subir: {{until}} en {{stop}}.',
+    delayed: 'La recogida ahora es {{window}} en {{stop}}. Puede cancelar sin costo.',
+    reassigned: '{{van}} Recogida {{window}} en {{stop}}.',
+    cancelled: 'No se le cobró. Puede reservar otro viaje.',
+    reminder: 'Recogida {{window}} en {{stop}}.',
+    payment_problem: 'Su viaje sigue reservado. Volveremos a intentar con su tarjeta.',
+    paratransit_approved: 'Ya puede elegir opciones adicionales al reservar.',
+    paratransit_rejected: 'Puede seguir viajando. Vea a quién llamar en Estado de paratránsito.',
+    paratransit_expiring: 'Vea la fecha y cómo renovarla en Estado de paratránsito.',
+    paratransit_expired: 'Los viajes que ya reservó conservan sus opciones.',
+  },
+  paymentFailed: 'No pudimos cobrar este viaje a su tarjeta. Vea a quién llamar en Ayuda.',
+  states: {
+    onboard: 'Ya va a bordo, rumbo a {{stop}}.',
+    completed: 'Llegó a {{stop}}. Su viaje terminó.',
+    no_show: 'Perdió este viaje. La camioneta ya se fue.',
+    cancelled: 'Su viaje está cancelado.',
+  },
+};
