@@ -1,0 +1,1 @@
+export { ParatransitScreen as default } from '@/components/account/paratransit-screen';

@@ -1,0 +1,35 @@
+import { metresBetween, type SavedPlace, type Stop } from '@rideshare/rules';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list';
+import { useStops } from '@/hooks/use-zone';
+
+export type SavedPlaceRowProps = { place: SavedPlace; onRename: () => void; onDelete: () => void };
+
+function nearestStop(place: SavedPlace, stops: Stop[]): Stop | undefined {
+  const distances = stops.map((stop) => metresBetween(place, stop));
+  return stops[distances.indexOf(Math.min(...distances))];
+}
+
+export function SavedPlaceRow({ place, onRename, onDelete }: SavedPlaceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const stop = nearestStop(place, useStops().data ?? []);
+  const name = place.label;
+  const controls = (
+    <>
+      <IconButton icon={Pencil} label={t('account.places.rename', { name })} onPress={onRename} />
+      <IconButton icon={Trash} label={t('account.deleteSpoken', { name })} onPress={onDelete} />
+    </>
+  );
+  return (
+    <ListRow
+      label={name}
+      detail={stop && t('account.places.near', { stop: stop.name })}
+      trailing={controls}
+    />
+  );
+}
