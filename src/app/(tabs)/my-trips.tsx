@@ -1,0 +1,1 @@
+export { MyTripsScreen as default } from '@/components/trips/my-trips-screen';

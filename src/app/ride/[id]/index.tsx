@@ -1,0 +1,1 @@
+export { TripStatusScreen as default } from '@/components/trips/trip-status-screen';

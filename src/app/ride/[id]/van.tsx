@@ -1,0 +1,1 @@
+export { FindVanScreen as default } from '@/components/trips/find-van-screen';

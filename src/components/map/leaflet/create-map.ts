@@ -1,0 +1,42 @@
+import { Browser, divIcon, Map, marker } from 'leaflet';
+
+import { toLatLng } from './lat-lng';
+import type { AddMarker } from './map-context';
+
+type Behaviour = { isEmbedded: boolean; isStill: boolean };
+
+export function createMap(container: HTMLElement, { isEmbedded, isStill }: Behaviour): Map {
+  const map = new Map(container, {
+    zoomControl: false,
+    attributionControl: false,
+    minZoom: 8,
+    maxZoom: 18,
+    zoomSnap: 0.25,
+    // A hidden screen has no size, so resizing is left to the surface's own observer.
+    trackResize: false,
+    scrollWheelZoom: !isEmbedded,
+    dragging: !(isEmbedded && Browser.mobile),
+    inertia: !isStill,
+    zoomAnimation: !isStill,
+    fadeAnimation: false,
+  });
+  map.on('zoomstart viewprereset', () => container.classList.remove('map-settled'));
+  map.on('moveend', () =>
+    // Two frames, so that the markers' new places are painted before they may slide again.
+    requestAnimationFrame(() =>
+      requestAnimationFrame(() => container.classList.add('map-settled')),
+    ),
+  );
+  return map;
+}
+
+/** Markers only show things, so they take neither focus nor taps. */
+export function markerAdder(map: Map): AddMarker {
+  return (content, point, layer) =>
+    marker(toLatLng(point), {
+      icon: divIcon({ html: content, className: '', iconSize: [0, 0] }),
+      zIndexOffset: layer * 10_000,
+      interactive: false,
+      keyboard: false,
+    }).addTo(map);
+}

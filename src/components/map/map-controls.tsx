@@ -1,0 +1,42 @@
+import Focus from 'lucide-react-native/icons/focus';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+
+import type { MapCamera } from './types';
+
+const FLOATING = { boxShadow: '0 1px 4px #0B0A1840' };
+
+type MapControlsProps = { camera: RefObject<MapCamera | null>; lift: number };
+
+/** A button for each gesture. They wrap into a second column where the map is low. */
+export function MapControls({ camera, lift }: MapControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const look = { fill: 'card', style: FLOATING } as const;
+  return (
+    <View className="absolute right-3 gap-2" style={{ bottom: lift }}>
+      <IconButton
+        {...look}
+        icon={Focus}
+        label={t('map.recentre')}
+        onPress={() => camera.current?.recentre()}
+      />
+      <IconButton
+        {...look}
+        icon={Plus}
+        label={t('map.zoomIn')}
+        onPress={() => camera.current?.zoomBy(1)}
+      />
+      <IconButton
+        {...look}
+        icon={Minus}
+        label={t('map.zoomOut')}
+        onPress={() => camera.current?.zoomBy(-1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { isWaiting, type Trip } from '@rideshare/rules';
+import { router, useFocusEffect } from 'expo-router';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useVanWords } from '@/components/map/use-van-words';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { Spoken, Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { useRider } from '@/hooks/use-rider';
+import { vibrateArrival } from '@/lib/haptics';
+
+import { phaseOf } from './phase';
+import { Plate } from './plate';
+import { RoutedTrip } from './routed-trip';
+import { TripTiming } from './trip-timing';
+import { WayToStop } from './way-in-words';
+
+function DriverCard({ trip }: { trip: Trip }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const firstName = useRider().data?.firstName;
+  if (!firstName) return null;
+  return (
+    <Card fill="hero" className="items-center rounded-3xl py-6">
+      <Text variant="label" className="text-center">
+        {t('trips.find.showDriver')}
+      </Text>
+      <Text
+        variant="display"
+        className="max-w-full text-center"
+        style={{ fontSize: 60, lineHeight: 68 }}
+      >
+        {firstName}
+      </Text>
+      <Text className="text-center">
+        {t('trips.find.goingTo', { stop: format.stopName(trip.dropoffStop) })}
+      </Text>
+    </Card>
+  );
+}
+
+function FindVan({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const words = useVanWords();
+  const { id, vehicle } = trip;
+  const isOver = !vehicle || !isWaiting(trip.state);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isOver) router.dismissTo(`/ride/${id}`);
+    }, [id, isOver]),
+  );
+
+  return (
+    <Screen title={t('trips.find.title')} subtitle={t(`trips.heading.${phaseOf(trip)}`)}>
+      <View className="gap-3">
+        {vehicle ? (
+          <Card fill="surface" className="rounded-3xl py-5">
+            <Spoken label={words.identify(vehicle)} className="items-center gap-3">
+              <Text variant="title" className="text-center">
+                {words.describe(vehicle)}
+              </Text>
+              <Plate plate={vehicle.plate} isHuge />
+            </Spoken>
+          </Card>
+        ) : null}
+        <DriverCard trip={trip} />
+        <TripTiming trip={trip} />
+      </View>
+      <View className="gap-3">
+        <WayToStop trip={trip} />
+        <Button
+          variant="secondary"
+          size="small"
+          icon={Vibrate}
+          label={t('trips.find.vibrate')}
+          onPress={vibrateArrival}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+export function FindVanScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <RoutedTrip title={t('trips.find.title')}>{(trip) => <FindVan trip={trip} />}</RoutedTrip>;
+}
