@@ -1,0 +1,64 @@
+import { HOUR } from '@rideshare/rules';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
+
+import { runPaymentWork } from '../../src/payments/worker';
+import { openDatabase, START, startServer } from '../support/harness';
+import { drive } from '../support/rides';
+
+/** A scheduled ride, which needs no vehicle positions. */
+export const LATER = { at: START + 2 * HOUR };
+
+export async function tableNames(db) {
+  const { rows } = await db.execute(
+    sql`select tablename from pg_tables where schemaname = 'public'`,
+  );
+  return rows.map(({ tablename }) => tablename);
+}
+
+/** Gives a file `start(options)`: a server on empty tables, without the cost of a new database. */
+export function freshServers() {
+  let database;
+  beforeAll(async () => (database = await openDatabase()));
+  afterAll(() => database.close());
+  return async (options) => {
+    await database.db.execute(`truncate ${(await tableNames(database.db)).join(', ')}`);
+    const server = await startServer({ database, ...options });
+    onTestFinished(server.close);
+    return server;
+  };
+}
+
+/** Takes a trip to its end at its pickup time, and does the payment work. */
+export async function finishRide(server, trip) {
+  server.clock.time = Math.max(server.clock.time, Date.parse(trip.pickupWindowStart));
+  await drive(server, trip, 'boarded', 'completed');
+  await runPaymentWork(server.context);
+}
+
+/** Replaces some of the processor's calls. Each replacement is given the sandbox's own first. */
+export function intercept(server, replacements = {}) {
+  const { processor } = server.sandbox;
+  const replaced = Object.entries(replacements).map(([name, replace]) => [
+    name,
+    (...input) => replace(() => processor[name](...input), ...input),
+  ]);
+  server.context.processor = { ...processor, ...Object.fromEntries(replaced) };
+}
+
+export async function timeOut() {
+  throw new Error('Timed out');
+}
+
+export async function loseAnswer(call) {
+  await call();
+  await timeOut();
+}
+
+/** From now on the bank declines every new hold. */
+export function declineHolds(server) {
+  intercept(server, {
+    authorise: (_call, order) =>
+      server.sandbox.processor.authorise({ ...order, cardReference: 'closed' }),
+  });
+}
