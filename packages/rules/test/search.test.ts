@@ -42,6 +42,8 @@ test.each([
   ['another joining word', '7 eleven & belair', 'Belair St at 7-Eleven'],
   ['dotted initials', '14th st N.W.', '14th Street NW'],
   ['word order and ordinals', 'oak rd and 2nd ave', 'Second Avenue & Oak Road'],
+  ['a split word', '14th st north west', '14th Street NW'],
+  ['a house number', '220 Andrews Dr', 'Andrews Drive'],
   ['a missing letter', 'hosptal', "St. Mary's Hospital"],
   ['a wrong letter', 'bellir', 'Belair St at 7-Eleven'],
   ['swapped letters', 'oka road', 'Second Avenue & Oak Road'],

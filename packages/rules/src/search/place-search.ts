@@ -1,6 +1,6 @@
-import { metresBetween } from '../geo';
 import type { Point } from '../shapes/common';
 import type { Stop } from '../shapes/zone';
+import { distanceRankFrom, keepBest, type Ranked } from './ranking';
 import { COST, createTermIndex, type TermIndex } from './term-index';
 import { JOINING_WORDS, searchTermsOf, wordsOf } from './words';
 
@@ -64,6 +64,26 @@ function matchLabels(index: TermIndex, words: string[]): Map<number, number> {
   return totals;
 }
 
+/** If the words find nothing, tries "wal mart" as one word, then drops a house number. */
+function matchAnyReading(index: TermIndex, words: string[]): Map<number, number> {
+  const joined = words
+    .slice(1)
+    .map((word, at) => [...words.slice(0, at), words[at] + word, ...words.slice(at + 2)]);
+  const street = /^\d+$/.test(words[0] ?? '') ? [words.slice(1)] : [];
+  // The readings share most of their words.
+  const known = new Map<string, Map<number, number>>();
+  const lookUp: TermIndex = (word) => {
+    const costs = known.get(word) ?? index(word);
+    known.set(word, costs);
+    return costs;
+  };
+  for (const reading of [words, ...joined, ...street]) {
+    const totals = matchLabels(lookUp, reading);
+    if (totals.size > 0) return totals;
+  }
+  return new Map();
+}
+
 /**
  * Indexes the places once. A search forgives case, accents, punctuation, word order,
  * abbreviations, unfinished words and a typo, and ranks by match and then by distance from `near`.
@@ -75,19 +95,15 @@ export function createPlaceSearch<T extends NamedPoint>(places: readonly T[]): P
   return (query, { near, limit = DEFAULT_LIMIT } = {}) => {
     const words = wordsOf(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
     const keyWords = withoutJoiners(words);
-    const best = new Map<T, { label: Label<T>; cost: number; order: number; tieBreak: number }>();
-    matchLabels(index, words).forEach((total, order) => {
+    const distanceTo = near ? distanceRankFrom(near) : null;
+    const best: Ranked<T>[] = [];
+    matchAnyReading(index, words).forEach((total, order) => {
       const label = labels[order];
       if (!label) return;
       const cost = total === COST.exact && isWholeLabel(label, keyWords) ? WHOLE_NAME : total;
-      const rival = best.get(label.place);
-      if (rival && (rival.cost - cost || rival.order - order) < 0) return;
-      const tieBreak = near ? metresBetween(near, label.place) : label.wordCount;
-      best.set(label.place, { label, cost, order, tieBreak });
+      const tieBreak = distanceTo ? distanceTo(label.place) : label.place.name.length;
+      keepBest(best, { place: label.place, alias: label.alias, cost, tieBreak, order }, limit);
     });
-    return [...best.values()]
-      .sort((a, b) => a.cost - b.cost || a.tieBreak - b.tieBreak || a.order - b.order)
-      .slice(0, limit)
-      .map(({ label }) => ({ place: label.place, alias: label.alias }));
+    return best.map(({ place, alias }) => ({ place, alias }));
   };
 }
