@@ -6,7 +6,7 @@ export const MAX_BYTES = {
   serviceFile: MB,
   stopsFile: 20 * MB,
   geoJson: 50 * MB,
-  /** Unzipped. Stop times, trips and calendar dates are streamed; other tables are held whole. */
+  /** Unzipped. Stop times, trips, calendars and groups are streamed; other tables are held whole. */
   feedTable: 1000 * MB,
   heldFeedTable: 50 * MB,
   row: MB,

@@ -1,4 +1,4 @@
-import { isOpenAt, metresBetween } from '@rideshare/rules';
+import { isOpenAt } from '@rideshare/rules';
 import { area } from '@turf/area';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -6,6 +6,7 @@ import { loadService } from '../../src/service/load-service';
 import { partsOf } from '../../src/service/polygons';
 import { startServer } from '../support/harness';
 import { realData } from '../support/needs';
+import { bookRide } from './book-ride';
 import { NOW, on, refusalOf, WEEKDAYS, writeService } from './feeds';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
@@ -92,20 +93,5 @@ test.for([
   const server = await startServer({ service, time: NOW });
   onTestFinished(() => server.close());
   const rider = await server.addRider(fareCents === 0 ? { card: null } : {});
-  const [origin] = service.stops;
-  const destination = service.stops.find((stop) => metresBetween(origin, stop) > 900);
-
-  const request = await rider.post('/requests', {
-    originLat: origin.lat,
-    originLon: origin.lon,
-    destLat: destination.lat,
-    destLon: destination.lon,
-    passengers: 2,
-    enhancedOptions: [],
-    mode: 'scheduled',
-    requestedTime: '2027-01-14T20:00:00Z',
-  });
-  const proposals = await rider.get(`/requests/${request.body.id}/proposals`);
-  const trip = await rider.post('/trips', { proposalId: proposals.body[0].id });
-  expect(trip.body).toMatchObject({ state: 'booked', fareCents });
+  expect(await bookRide(rider, service.stops)).toMatchObject({ state: 'booked', fareCents });
 });

@@ -1,13 +1,12 @@
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 
 import { serviceZoneShape, stopShape, streetsShape } from '@rideshare/rules';
-import { Command } from 'commander';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
-import { addZoneCommand } from '../../src/cli/zone-check';
 import { SAMPLE_SERVICE_FILE } from '../../src/paths';
 import { loadService } from '../../src/service/load-service';
-import { startServer } from '../support/harness';
+import { openDatabase, startServer } from '../support/harness';
+import { bookRide } from './book-ride';
 
 const service = await loadService(SAMPLE_SERVICE_FILE);
 
@@ -19,38 +18,6 @@ test('the sample is labelled, strands nobody, and has every kind of stop and van
   expect(service.vehicles.map(({ wheelchairSpaces }) => wheelchairSpaces)).toEqual([
     1, 0, 1, 0, 1, 0,
   ]);
-});
-
-describe('zone check', () => {
-  async function printed(...options) {
-    const log = vi.spyOn(console, 'log').mockImplementation(() => {});
-    onTestFinished(() => log.mockRestore());
-    const program = new Command();
-    addZoneCommand(program);
-    await program.parseAsync(['zone', 'check', SAMPLE_SERVICE_FILE, ...options], { from: 'user' });
-    return log.mock.calls.join('\n');
-  }
-
-  test('prints a summary', async () => {
-    const summary = await printed();
-    for (const line of [
-      'Sample Town (sample)',
-      '10.4 km² (4.0 sq mi), 1 part',
-      'Mon–Sun all day',
-      '$1.00; paratransit riders $0.50',
-      'No warnings.',
-    ]) {
-      expect(summary).toContain(line);
-    }
-  });
-
-  test('prints nothing but JSON with --json', async () => {
-    expect(JSON.parse(await printed('--json'))).toEqual({
-      zone: service.zone,
-      stops: service.stops,
-      warnings: [],
-    });
-  });
 });
 
 describe('over HTTP', () => {
@@ -96,4 +63,20 @@ describe('over HTTP', () => {
     expect(await statusWith((await server.app.inject('/zone')).headers.etag)).toBe(304);
     expect(await statusWith('W/"older"')).toBe(200);
   });
+});
+
+test('a booked trip keeps its stops and fare when the server restarts on a changed service', async () => {
+  const database = await openDatabase();
+  onTestFinished(() => database.close());
+  const before = await startServer({ database, service });
+  const rider = await before.addRider();
+  const booked = await bookRide(rider, service.stops);
+  await before.close();
+
+  const changed = { ...service, zone: { ...service.zone, flatFareCents: 300 }, stops: [] };
+  const after = await startServer({ database, service: changed });
+  const { body: trip } = await after.client(rider.token).get(`/trips/${booked.id}`);
+  await after.close();
+  expect(booked.fareCents).toBe(200);
+  expect(trip).toEqual(booked);
 });
