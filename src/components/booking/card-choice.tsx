@@ -1,0 +1,61 @@
+import type { PaymentMethod } from '@rideshare/rules';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CardSummary } from '@/components/account/card-summary';
+import { Button } from '@/components/ui/button';
+import { RadioGroup } from '@/components/ui/radio-group';
+import { QueryState } from '@/components/ui/states';
+import { Heading, Text } from '@/components/ui/text';
+import { useCards } from '@/hooks/use-cards';
+import { describeCard } from '@/lib/card-text';
+
+export type CardChoiceProps = {
+  card: PaymentMethod | undefined;
+  isLocked: boolean;
+  onChange: (cardId: string) => void;
+  adding: { onPress: () => void; isLoading: boolean; isDisabled: boolean };
+};
+
+export function CardChoice({ card, isLocked, onChange, adding }: CardChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t('booking.confirm.card');
+
+  return (
+    <View className="gap-3">
+      <Heading variant="large">{label}</Heading>
+      <QueryState
+        query={useCards()}
+        empty={<Text tone="muted">{t('booking.confirm.noCard')}</Text>}
+      >
+        {(cards) => (
+          <RadioGroup
+            label={label}
+            value={card?.id ?? null}
+            onChange={(id) => isLocked || onChange(id)}
+            options={cards.map((each) => ({
+              value: each.id,
+              label: describeCard(t, each),
+              spokenLabel: each.isExpired
+                ? t('booking.confirm.expiredCard', { card: describeCard(t, each) })
+                : undefined,
+              content: <CardSummary card={each} />,
+              isDisabled: each.isExpired,
+            }))}
+          />
+        )}
+      </QueryState>
+      {card ? (
+        <Button
+          {...adding}
+          variant="quiet"
+          icon={Plus}
+          label={t('booking.confirm.addAnother')}
+          className="self-start"
+        />
+      ) : null}
+    </View>
+  );
+}

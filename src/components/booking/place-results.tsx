@@ -1,0 +1,93 @@
+import {
+  createPlaceSearch,
+  type Point,
+  type SavedPlace,
+  type Stop,
+  type TripEnd,
+} from '@rideshare/rules';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { EmptyState } from '@/components/ui/states';
+import { useEndNames } from '@/hooks/use-end-names';
+import { usePlaces } from '@/hooks/use-places';
+import { announce } from '@/lib/announce';
+
+import { StopRow } from './stop-row';
+
+export type PlaceResultsProps = {
+  stops: Stop[];
+  query: string;
+  near: Point | null;
+  onPick: (end: TripEnd) => void;
+};
+
+const MAX_RESULTS = 12;
+/** The count is spoken once typing pauses, not after each letter. */
+const TYPING_PAUSE = 900;
+
+/** Stays mounted while the query is empty, so that the index is built only once. */
+export function PlaceResults({
+  stops,
+  query,
+  near,
+  onPick,
+}: PlaceResultsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { endAtStop } = useEndNames();
+  const saved = usePlaces().data;
+  const search = useMemo(
+    () =>
+      createPlaceSearch<Stop | (SavedPlace & { name: string })>([
+        ...(saved ?? []).map((place) => ({ ...place, name: place.label })),
+        ...stops,
+      ]),
+    [saved, stops],
+  );
+  const matches = search(query, { near, limit: MAX_RESULTS });
+  const count = matches.length;
+
+  useEffect(() => {
+    if (!query) return;
+    const words = count > 0 ? t('booking.place.results', { count }) : t('booking.place.noResults');
+    const timer = setTimeout(announce, TYPING_PAUSE, words);
+    return () => clearTimeout(timer);
+  }, [query, count, t]);
+
+  if (!query) return null;
+  if (count === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('booking.place.noResults')}
+        message={t('booking.place.noResultsDetail')}
+      />
+    );
+  }
+  return (
+    <ListGroup>
+      {matches.map(({ place, alias }) =>
+        'label' in place ? (
+          <ListRow
+            key={place.id}
+            icon={Star}
+            label={place.label}
+            detail={t('booking.place.savedOne')}
+            onPress={() => onPick({ lat: place.lat, lon: place.lon, label: place.label })}
+          />
+        ) : (
+          <StopRow
+            key={place.id}
+            stop={place}
+            alias={alias}
+            from={near}
+            onPress={() => onPick({ ...endAtStop(place), ...(alias && { label: alias }) })}
+          />
+        ),
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,12 @@
+import { metresBetween, type Point } from '@rideshare/rules';
+
+export type Measured<Place> = { place: Place; metres: number };
+
+export function nearestFirst<Place extends Point>(
+  places: readonly Place[],
+  from: Point,
+): Measured<Place>[] {
+  return places
+    .map((place) => ({ place, metres: metresBetween(from, place) }))
+    .sort((a, b) => a.metres - b.metres);
+}
