@@ -2,17 +2,16 @@ import {
   ARRIVING_WITHIN,
   GIVE_UP_AFTER,
   HOUR,
-  isPositionStale,
   isWaiting,
   NO_SHOW_GRACE,
   SECOND,
-  toIso,
 } from '@rideshare/rules';
-import { and, inArray, isNull, lt, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, ne, or } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { editFleet, type FleetEdit, replaceRuns } from '../fleet/edit-fleet';
-import { repairFleet } from '../offers/planner';
+import { type Fleet, repairFleet } from '../offers/planner';
+import { isReporting } from '../offers/planner/vehicles';
 import { changeTrip, type TripChange } from './change-trip';
 import { type Estimate, estimatesOn } from './estimates';
 import { type TripRow, trips } from './tables';
@@ -35,16 +34,20 @@ function endingDue(trip: TripRow, now: number): TripChange {
     : {};
 }
 
-function approachState(trip: TripRow, { run, etaPickup }: Estimate, now: number): TripRow['state'] {
+function approachState(
+  trip: TripRow,
+  { run, etaPickup }: Estimate,
+  fleet: Fleet,
+): TripRow['state'] {
   const isOnTheWay = trip.state === 'dispatched' || trip.state === 'arriving';
   if (!isOnTheWay || trip.arrivedAt !== null || etaPickup === undefined) return trip.state;
-  const isHeard = run.position !== null && !isPositionStale(toIso(run.position.updatedAt), now);
-  if (isHeard && etaPickup - now < ARRIVING_WITHIN) return 'arriving';
+  if (isReporting(fleet, run) && etaPickup - fleet.now < ARRIVING_WITHIN) return 'arriving';
   return run.vehicle.id === trip.vehicle.id ? trip.state : 'dispatched';
 }
 
 /** What brings a trip into line with the plan. */
-function followPlan(trip: TripRow, estimate: Estimate, now: number): TripChange {
+function followPlan(trip: TripRow, estimate: Estimate, fleet: Fleet): TripChange {
+  const { now } = fleet;
   const { run, ride, etaPickup = trip.etaPickup, etaDropoff = trip.etaDropoff } = estimate;
   const change: TripChange = {};
   if (run.vehicle.id !== trip.vehicle.id) {
@@ -56,7 +59,7 @@ function followPlan(trip: TripRow, estimate: Estimate, now: number): TripChange 
     change.pickupWindowEnd = ride.windowEnd;
     change.isDelayed = true;
   }
-  const state = approachState(trip, estimate, now);
+  const state = approachState(trip, estimate, fleet);
   if (state !== trip.state) change.state = state;
   if (trip.remindAt !== null && now >= trip.remindAt && isWaiting(state)) change.remindAt = null;
 
@@ -77,7 +80,11 @@ async function tend(edit: FleetEdit): Promise<void> {
     .where(
       and(
         isNull(trips.endedAt),
-        or(lt(trips.pickupWindowStart, now + WATCH_AHEAD), ne(trips.state, 'booked')),
+        or(
+          lt(trips.pickupWindowStart, now + WATCH_AHEAD),
+          ne(trips.state, 'booked'),
+          eq(trips.isDelayed, true),
+        ),
       ),
     );
   const watched = new Map<string, TripRow>();
@@ -97,7 +104,7 @@ async function tend(edit: FleetEdit): Promise<void> {
     if (!run.visits.some(({ ride }) => watched.has(ride.tripId))) continue;
     for (const [id, estimate] of estimatesOn(edit.fleet, run)) {
       const trip = watched.get(id);
-      if (trip) await changeTrip(edit, trip, followPlan(trip, estimate, now));
+      if (trip) await changeTrip(edit, trip, followPlan(trip, estimate, edit.fleet));
     }
   }
 }
