@@ -1,0 +1,35 @@
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+import { filesUnder } from './files.mjs';
+import { writeLicences } from './licences.mjs';
+import { announce, ROOT, run } from './shell.mjs';
+
+const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|wasm|ico)$/;
+
+async function compress(file) {
+  const content = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+/** The source maps are made only to learn which packages the app contains. */
+async function takeSources(mapFile) {
+  const { sources = [] } = JSON.parse(await readFile(mapFile, 'utf8'));
+  await rm(mapFile);
+  return sources;
+}
+
+export async function buildWeb(outDir) {
+  // Metro's cache would otherwise keep the old value of a changed EXPO_PUBLIC_ variable.
+  await run(
+    `expo export --platform web --clear --source-maps external --output-dir ${relative(ROOT, outDir)}`,
+  );
+  const files = filesUnder(outDir);
+  const maps = files.filter((file) => file.endsWith('.map'));
+  writeLicences((await Promise.all(maps.map(takeSources))).flat(), outDir);
+  announce('Compressing the web app');
+  await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(compress));
+}

@@ -1,0 +1,12 @@
+// Writes docs/openapi.json from the routes' zod schemas.
+import { writeFile } from 'node:fs/promises';
+
+import { startServer } from '../server/test/support/harness';
+
+const server = await startServer();
+const { body } = await server.client().get('/openapi.json');
+await writeFile(
+  new URL('../docs/openapi.json', import.meta.url),
+  `${JSON.stringify(body, null, 2)}\n`,
+);
+await server.close();
