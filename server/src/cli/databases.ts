@@ -51,7 +51,7 @@ export async function openFolder(folder: string): Promise<OpenDatabase> {
   const opened = await openEmbedded({ dataDir: join(folder, 'database') }).catch(() => {
     throw new CommandError(`Cannot read the data in ${folder}. Delete the folder to start afresh.`);
   });
-  return { ...opened, close: () => opened.close().then(unlock) };
+  return { ...opened, close: () => opened.close().then(() => unlock()) };
 }
 
 export async function readPurpose(db: Database): Promise<Purpose | undefined> {

@@ -17,6 +17,7 @@ import { paymentRoutes } from '../payments/routes';
 import { riderRoutes } from '../riders/routes';
 import { serviceRoutes } from '../service/routes';
 import { tripRoutes } from '../trips/routes';
+import { ApiError } from './api-error';
 import { acceptBodies } from './bodies';
 import { applyBrowserPolicy } from './browser-policy';
 import { answerError } from './error-handler';
@@ -56,6 +57,7 @@ export async function buildApp(context: Context, extraRoutes: Routes[] = []): Pr
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => Promise.reject(new ApiError({ code: 'not_found' })));
   await applyBrowserPolicy(app, settings);
   await acceptBodies(app);
 
@@ -63,7 +65,11 @@ export async function buildApp(context: Context, extraRoutes: Routes[] = []): Pr
   app.addHook('onRequest', limits.byAddress);
   app.addHook('onRequest', (request) => guardRequest(context, request));
   app.addHook('onRequest', limits.bySession);
+  let isClosing = false;
+  app.addHook('preClose', async () => void (isClosing = true));
   app.addHook('onSend', async (_request, reply) => {
+    // Kept alive, the connection of a call that was in hand would hold the shutdown up.
+    if (isClosing) reply.header('connection', 'close');
     reply.header(SERVER_TIME_HEADER, toIso(clock.now()));
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
   });
@@ -74,6 +80,6 @@ export async function buildApp(context: Context, extraRoutes: Routes[] = []): Pr
 
   await describeApi(app);
   for (const routes of [...extraRoutes, ...API_ROUTES]) routes(app, context);
-  await serveWebApp(app, settings.webDir);
+  if (settings.webDir) await serveWebApp(app, settings.webDir);
   return app;
 }

@@ -1,12 +1,26 @@
 import swagger from '@fastify/swagger';
-import { errorBodyShape } from '@rideshare/rules';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { errorBodyShape, proposalShape, riderShape, stopShape, tripShape } from '@rideshare/rules';
+import {
+  createJsonSchemaTransform,
+  createJsonSchemaTransformObject,
+} from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { version } from '../../../package.json';
 import type { App } from './types';
 
 const SECURITY = { public: [], dispatch: [{ dispatchKey: [] }], rider: [{ session: [] }] };
+
+/** Shapes that many routes share, which the document states once. */
+const schemaRegistry = z
+  .registry<{ id?: string }>()
+  .add(errorBodyShape, { id: 'Error' })
+  .add(proposalShape, { id: 'Proposal' })
+  .add(riderShape, { id: 'Rider' })
+  .add(stopShape, { id: 'Stop' })
+  .add(tripShape, { id: 'Trip' });
+const describeRoute = createJsonSchemaTransform({ schemaRegistry });
+const addSharedShapes = createJsonSchemaTransformObject({ schemaRegistry });
 
 const errorResponse = {
   description: 'An error, named by its code',
@@ -24,11 +38,10 @@ export async function describeApi(app: App): Promise<void> {
           session: { type: 'http', scheme: 'bearer', description: "A rider's session token" },
           dispatchKey: { type: 'http', scheme: 'bearer', description: "The operator's key" },
         },
-        schemas: { Error: z.toJSONSchema(errorBodyShape) as object },
       },
     },
     transform: (document) => {
-      const { schema, url } = jsonSchemaTransform(document);
+      const { schema, url } = describeRoute(document);
       return {
         url,
         schema: {
@@ -39,13 +52,13 @@ export async function describeApi(app: App): Promise<void> {
       };
     },
     transformObject: (document) => {
-      if (!('openapiObject' in document)) return document.swaggerObject;
-      for (const path of Object.values(document.openapiObject.paths ?? {})) {
+      const api = addSharedShapes(document);
+      for (const path of Object.values(api.paths ?? {})) {
         for (const operation of Object.values(path as Record<string, { responses: object }>)) {
           Object.assign(operation.responses, { default: errorResponse });
         }
       }
-      return document.openapiObject;
+      return api;
     },
   });
   app.get(
