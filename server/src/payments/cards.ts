@@ -58,16 +58,21 @@ export async function addCard(
   return transact(context.db, async (tx) => {
     const rider = await lockRider(tx, riderId);
     const cards = await cardsOf(tx, riderId);
-    const known = cards.find((card) => card.reference === claimed.reference);
-    if (known) return toPaymentMethod(context, known, rider.defaultPaymentMethodId);
-    if (cards.length >= MOST_CARDS) {
+    const isKnown = cards.some((card) => card.reference === claimed.reference);
+    if (!isKnown && cards.length >= MOST_CARDS) {
       const message = `A rider may save ${MOST_CARDS} cards. Delete one first.`;
       throw new ApiError({ code: 'invalid_state', message });
     }
-    // A processor may give a card that is saved again the reference that it had before.
+    // A card that is saved again, after deletion or with a new expiry, may keep its reference.
     await tx.delete(cardRemovals).where(eq(cardRemovals.reference, claimed.reference));
-    const values = { ...claimed, id: randomUUID(), riderId };
-    const [card] = await tx.insert(paymentMethods).values(values).returning();
+    const [card] = await tx
+      .insert(paymentMethods)
+      .values({ ...claimed, id: randomUUID(), riderId })
+      .onConflictDoUpdate({
+        target: [paymentMethods.riderId, paymentMethods.reference],
+        set: claimed,
+      })
+      .returning();
     if (!card) throw new Error('The card was not stored');
 
     const current = cards.find((one) => one.id === rider.defaultPaymentMethodId);

@@ -8,6 +8,9 @@ import { askProcessor } from './ask-processor';
 import { addCard, deleteCard, listCards, makeDefault } from './cards';
 import { customerIdOf } from './ids';
 
+/** Each page is a record at the processor, and a chance to try out a stolen number. */
+const CARD_PAGES_A_MINUTE = 10;
+
 /** Refusing bare digits keeps a card number, sent by mistake, out of every query and call. */
 const tokenShape = idShape.regex(/^[a-z][\w-]*$/i, 'Expected a token from the card page');
 
@@ -26,6 +29,7 @@ export const paymentRoutes: Routes = (app, context) => {
   app.post(
     '/payment-methods/setup',
     {
+      config: { rateLimit: { max: CARD_PAGES_A_MINUTE } },
       schema: {
         summary: "The address of the processor's card page, which returns to `returnUrl?token=`",
         body: cardSetupInputShape,
@@ -75,10 +79,16 @@ export const paymentRoutes: Routes = (app, context) => {
 
   app.delete(
     '/payment-methods/:id',
-    { schema: { summary: 'Deletes a card, unless it backs an unsettled trip', params: idParams } },
+    {
+      schema: {
+        summary: 'Deletes a card, unless it backs an unsettled trip',
+        params: idParams,
+        response: { 204: z.null() },
+      },
+    },
     async ({ session, params }, reply) => {
       await deleteCard(context, session.rider.id, params.id);
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 };

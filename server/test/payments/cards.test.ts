@@ -60,6 +60,15 @@ describe('the card page', () => {
     });
   });
 
+  test('opens ten times a minute for one rider', async () => {
+    const { rider } = await withRider();
+    const statuses = [];
+    for (let count = 0; count < 11; count += 1) {
+      statuses.push((await rider.post('/payment-methods/setup', { returnUrl })).status);
+    }
+    expect(statuses).toEqual([...Array(10).fill(200), 429]);
+  });
+
   test('returns only to the app', async () => {
     const { rider } = await withRider();
     const setup = await rider.post('/payment-methods/setup', {
@@ -107,6 +116,16 @@ describe('saved cards', () => {
       { isExpired: true, isDefault: false },
       { isExpired: false, isDefault: true },
     ]);
+  });
+
+  test('a card saved again with a new expiry is brought up to date', async () => {
+    const { server, add, list } = await withRider();
+    const card = { reference: 'pm_1', brand: 'Visa', last4: '1111', expMonth: 1 };
+    for (const expYear of [2026, 2031]) {
+      intercept(server, { claimCard: async () => ({ ...card, expYear }) });
+      await add(`tok_${expYear}`);
+    }
+    expect(await list()).toMatchObject([{ expYear: 2031, isExpired: false, isDefault: true }]);
   });
 
   test('deleting the default passes it to the newest valid card, and at last to none', async () => {

@@ -1,8 +1,10 @@
-import { DAY, HOUR, MINUTE, SECOND } from '@rideshare/rules';
+import { DAY, HOUR, MINUTE, nextOpening, SECOND } from '@rideshare/rules';
 import { describe, expect, test } from 'vitest';
 
 import { noProcessor } from '../../src/payments/no-processor';
+import { loadService } from '../../src/service/load-service';
 import { START } from '../support/harness';
+import { realData } from '../support/needs';
 import {
   approve,
   bookRide,
@@ -177,6 +179,21 @@ describe('a free ride', () => {
     await drive(server, cancelled, 'cancelled');
     const free = { fareCents: 0, paymentState: 'none', paymentIntentId: null, card: null };
     expect((await rider.get('/trips?scope=past')).body).toMatchObject([free, free]);
+  });
+
+  test("is what Aspen's riders get", async (context) => {
+    const service = await loadService(realData(context, 'aspen', 'service.json'), { now: START });
+    const server = await start({ service, processor: noProcessor });
+    const rider = await server.addRider({ card: null });
+    const westToEast = service.stops.toSorted((one, other) => one.lon - other.lon);
+    const at = nextOpening(service.zone, START + DAY);
+    const trip = await bookRide(rider, { from: westToEast[0], to: westToEast.at(-1), at });
+    await finishRide(server, trip);
+    expect(await reload(rider, trip)).toMatchObject({
+      state: 'completed',
+      fareCents: 0,
+      paymentState: 'none',
+    });
   });
 
   test('for approved riders only still asks the others for a card', async () => {

@@ -16,13 +16,17 @@ export async function tableNames(db) {
   return rows.map(({ tablename }) => tablename);
 }
 
+export async function emptyTables(db) {
+  await db.execute(`truncate ${(await tableNames(db)).join(', ')}`);
+}
+
 /** Gives a file `start(options)`: a server on empty tables, without the cost of a new database. */
 export function freshServers() {
   let database;
   beforeAll(async () => (database = await openDatabase()));
   afterAll(() => database.close());
   return async (options) => {
-    await database.db.execute(`truncate ${(await tableNames(database.db)).join(', ')}`);
+    await emptyTables(database.db);
     const server = await startServer({ database, ...options });
     onTestFinished(server.close);
     return server;
