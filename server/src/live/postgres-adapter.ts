@@ -10,8 +10,6 @@ export function postgresAdapter(
 ): ReturnType<typeof createAdapter> {
   async function connect(): Promise<pg.PoolClient> {
     const client = await pool.connect();
-    // The adapter never gives back a dropped connection, so each outage would shrink the pool.
-    client.once('end', () => client.release(true));
     // Its one query on this connection is LISTEN.
     client.once('drain', onListening);
     return client;
