@@ -31,6 +31,8 @@ type DraftState = {
   recentPlaces: TripEnd[];
   /** The rider chose to see offers first, so this trip does not ask for a card again. */
   hasSkippedCard: boolean;
+  /** The card chosen for this trip; null for the default. */
+  cardId: string | null;
   /** Set by "Book again", for Trip request to send itself once it opens. Never stored. */
   isRepeat: boolean;
   isLoaded: boolean;
@@ -46,6 +48,7 @@ function blankState(): Omit<DraftState, 'isLoaded'> {
     draft: { ...BLANK_TRIP, enhancedOptions: [], mode: 'now' },
     recentPlaces: [],
     hasSkippedCard: false,
+    cardId: null,
     isRepeat: false,
   };
 }
@@ -54,11 +57,7 @@ export const useDraftStore = create<DraftState>()(
   persist((): DraftState => ({ ...blankState(), isLoaded: false }), {
     name: riderStorageKey('draft'),
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ draft, recentPlaces, hasSkippedCard }) => ({
-      draft,
-      recentPlaces,
-      hasSkippedCard,
-    }),
+    partialize: ({ isLoaded: _isLoaded, isRepeat: _isRepeat, ...kept }) => kept,
     onRehydrateStorage: () => () => useDraftStore.setState({ isLoaded: true }),
   }),
 );
@@ -78,6 +77,7 @@ export function restartDraft(given: Partial<Draft> = {}, isRepeat = false): void
   useDraftStore.setState(({ draft }) => ({
     draft: { ...draft, ...BLANK_TRIP, ...given },
     hasSkippedCard: false,
+    cardId: null,
     isRepeat,
   }));
 }

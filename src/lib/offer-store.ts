@@ -82,10 +82,13 @@ function isSameRide(a: Proposal, b: Proposal): boolean {
 /** Replaces the offers. `chosen` stays chosen if the same ride is still among them. */
 export function renewQuote(quote: Quote, chosen?: Proposal): void {
   const same = chosen && quote.offers.find((offer) => isSameRide(chosen, offer));
+  const wasEmpty = useOfferStore.getState().quote?.offers.length === 0;
+  // Offers that have all gone need no word beyond the screen that says so.
+  const news = quote.refusal && !wasEmpty ? null : 'refreshed';
   useOfferStore.setState({
     quote,
     chosenId: same?.id ?? null,
     failure: null,
-    news: chosen && !same ? 'choice_gone' : 'refreshed',
+    news: chosen && !same ? 'choice_gone' : news,
   });
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardSummary } from '@/components/account/card-summary';
 import { Button } from '@/components/ui/button';
 import { RadioGroup } from '@/components/ui/radio-group';
 import { QueryState } from '@/components/ui/states';
@@ -24,8 +23,13 @@ export function CardChoice({ card, isLocked, onChange, adding }: CardChoiceProps
   const label = t('booking.confirm.card');
 
   return (
-    <View className="gap-3">
-      <Heading variant="large">{label}</Heading>
+    <View className="-mt-3">
+      <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Heading variant="large">{label}</Heading>
+        {card ? (
+          <Button {...adding} variant="quiet" icon={Plus} label={t('booking.confirm.addAnother')} />
+        ) : null}
+      </View>
       <QueryState
         query={useCards()}
         empty={<Text tone="muted">{t('booking.confirm.noCard')}</Text>}
@@ -37,25 +41,14 @@ export function CardChoice({ card, isLocked, onChange, adding }: CardChoiceProps
             onChange={(id) => isLocked || onChange(id)}
             options={cards.map((each) => ({
               value: each.id,
-              label: describeCard(t, each),
-              spokenLabel: each.isExpired
+              label: each.isExpired
                 ? t('booking.confirm.expiredCard', { card: describeCard(t, each) })
-                : undefined,
-              content: <CardSummary card={each} />,
+                : describeCard(t, each),
               isDisabled: each.isExpired,
             }))}
           />
         )}
       </QueryState>
-      {card ? (
-        <Button
-          {...adding}
-          variant="quiet"
-          icon={Plus}
-          label={t('booking.confirm.addAnother')}
-          className="self-start"
-        />
-      ) : null}
     </View>
   );
 }

@@ -11,8 +11,7 @@ import { CancellationNote } from '@/components/trips/cancellation-note';
 import { IconLine } from '@/components/trips/icon-line';
 import { RampAccess } from '@/components/trips/stop-access';
 import { Surface } from '@/components/ui/surface';
-import { Heading, Spoken } from '@/components/ui/text';
-import { useFormat } from '@/hooks/use-format';
+import { Spoken } from '@/components/ui/text';
 import { useRider } from '@/hooks/use-rider';
 
 import { useArrangedLine } from './access-section';
@@ -43,23 +42,17 @@ export function RideRecap({
   );
 }
 
-/** The fare, when it is taken, and what cancelling would cost. */
+/** The fare, and what missing or cancelling the ride would cost. */
 export function FareTerms({ offer }: { offer: Proposal }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { fareCents } = offer;
-  const say = (amount: string): string =>
-    t(fareCents > 0 ? 'booking.confirm.hold' : 'booking.confirm.free', { amount });
   return (
     <View className="gap-3">
-      <Heading variant="large">{t('booking.confirm.fare')}</Heading>
       <FareBreakdown fare={offer.fare} />
+      <CancellationNote trip={offer} />
       <IconLine
         icon={CreditCard}
-        text={say(format.money(fareCents))}
-        spoken={fareCents > 0 ? say(format.moneySpoken(fareCents)) : undefined}
+        text={t(offer.fareCents > 0 ? 'booking.confirm.missed' : 'booking.confirm.free')}
       />
-      <CancellationNote trip={offer} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { Proposal, TripRequestInput } from '@rideshare/rules';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '@/components/account/use-offline-reason';
@@ -9,10 +9,12 @@ import { Button } from '@/components/ui/button';
 import { CallOperator } from '@/components/ui/call-operator';
 import { Screen } from '@/components/ui/screen';
 import { ErrorBanner, LoadingState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
 import { useBooking } from '@/hooks/use-booking';
 import { useAddCard, useCards } from '@/hooks/use-cards';
 import { useFormat } from '@/hooks/use-format';
 import { useOfferRefresh, useStepBack } from '@/hooks/use-offers';
+import { useDraftStore } from '@/lib/draft-store';
 import { isRunningOut, selectChosenOffer, useOfferStore } from '@/lib/offer-store';
 
 import { CardChoice } from './card-choice';
@@ -36,7 +38,7 @@ function ConfirmOffer({
   const cards = useCards();
   const offlineReason = useOfflineReason();
   const wasRefreshed = useOfferStore((state) => state.news === 'refreshed');
-  const [cardId, setCardId] = useState<string | null>(null);
+  const cardId = useDraftStore((state) => state.cardId);
 
   const isFree = offer.fareCents === 0;
   const usable = (cards.data ?? []).filter(({ isExpired }) => !isExpired);
@@ -46,7 +48,7 @@ function ConfirmOffer({
     usable[0];
 
   const chooseCard = (id: string): void => {
-    setCardId(id);
+    useDraftStore.setState({ cardId: id });
     if (failure?.code === 'card_declined') useOfferStore.setState({ failure: null });
   };
   // Typing a card can outlast the offer. The rider is then shown the same ride at its new time.
@@ -102,6 +104,11 @@ function ConfirmOffer({
         isRefreshing={isRefreshing}
         onRefresh={() => refresh(offer)}
       />
+      {card && !isFree && !failure && !offlineReason ? (
+        <Text variant="small" tone="muted" className="-my-1 text-center">
+          {t('booking.confirm.hold')}
+        </Text>
+      ) : null}
       {mainAction()}
     </>
   );

@@ -1,4 +1,4 @@
-import { DOOR_STOP_ID, type Journey, type Stop } from '@rideshare/rules';
+import { DOOR_STOP_ID, type Journey, MINUTE, type Stop } from '@rideshare/rules';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { StopAccess } from '@/components/trips/stop-access';
 import { StopRail } from '@/components/trips/stop-rail';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
 
 /** Any nearer and the rider is at the stop already. */
 const AT_THE_STOP_METRES = 15;
@@ -61,6 +62,8 @@ export function JourneySummary({ journey }: { journey: Journey }): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
 
+  const wait = Math.ceil((Date.parse(journey.pickupWindowStart) - useNow(MINUTE / 4)) / MINUTE);
+
   const facts = (stop: Stop, metres: number, minutes: number): ReactElement => (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">
       <IconLine
@@ -86,6 +89,10 @@ export function JourneySummary({ journey }: { journey: Journey }): ReactElement 
       <StopRail
         pickup={{
           name: format.stopName(journey.pickupStop),
+          caption:
+            wait > 0 && wait < 60
+              ? t('booking.offers.pickupIn', { minutes: format.minutes(wait) })
+              : undefined,
           children: facts(journey.pickupStop, journey.walkMetres, journey.walkMinutes),
         }}
         dropoff={{

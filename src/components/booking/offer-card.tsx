@@ -1,10 +1,11 @@
-import type { Proposal } from '@rideshare/rules';
+import type { OfferReason, Proposal } from '@rideshare/rules';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RampAccess } from '@/components/trips/stop-access';
+import { SwipeToChoose } from '@/components/ui/gestures';
 import { Icon } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
 import { Surface } from '@/components/ui/surface';
@@ -14,7 +15,6 @@ import { useFareWords } from '@/hooks/use-fare-words';
 import { useFormat } from '@/hooks/use-format';
 
 import { JourneySummary, useJourneySentence } from './journey-summary';
-import { SwipeToChoose } from './swipe-to-choose';
 
 export type OfferCardProps = {
   offer: Proposal;
@@ -23,13 +23,20 @@ export type OfferCardProps = {
   onChoose: () => void;
 };
 
+/** An offer with all three gets one label for them. */
+const USUAL_REASONS: OfferReason[] = ['soonest', 'least_walking', 'earliest_arrival'];
+
 /** The whole card is one button, which reads as one sentence. */
 export function OfferCard({ offer, number, count, onChoose }: OfferCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { price, priceSpoken } = useFareWords();
   const journey = useJourneySentence(offer);
-  const reasons = offer.reasons.map((reason) => t(`booking.offers.reasons.${reason}`));
+  const isBest = USUAL_REASONS.every((reason) => offer.reasons.includes(reason));
+  const others = offer.reasons.filter((reason) => !USUAL_REASONS.includes(reason));
+  const reasons = (isBest ? (['best', ...others] as const) : offer.reasons).map((reason) =>
+    t(`booking.offers.reasons.${reason}`),
+  );
   const name = [
     t('booking.offers.chooseSpoken', { number, count }),
     format.list(reasons).toLowerCase(),

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '@/components/account/use-offline-reason';
+import { ZoneMap } from '@/components/map/zone-map';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -27,12 +28,11 @@ import { WhenSection } from './when-section';
 
 const GAPS = ['no_origin', 'no_destination', 'no_time'] as const;
 
+type Problems = TripRequestForm['problems'];
+type Blocker = (typeof GAPS)[number] | keyof Problems;
+
 /** The first thing in the way, in a few words. The whole cause stands beside its field. */
-function firstBlocker({
-  ends,
-  when,
-  limit,
-}: TripRequestForm['problems']): (typeof GAPS)[number] | keyof TripRequestForm['problems'] | null {
+function firstBlocker({ ends, when, limit }: Problems): Blocker | null {
   const gap = GAPS.find((code) => code === (ends ?? when)?.code);
   if (gap) return gap;
   if (ends) return 'ends';
@@ -48,6 +48,7 @@ function RequestForm({ zone, rider }: { zone: ServiceZone; rider: Rider }): Reac
   const hasExpired = useOfferStore((state) => state.news === 'expired');
   const offlineReason = useOfflineReason();
   const { ends, limit } = form.problems;
+  const { origin, destination } = form.draft;
   const blocker = firstBlocker(form.problems);
   const busyReason = isChecking || isSending ? t('booking.checking.title') : null;
 
@@ -90,6 +91,16 @@ function RequestForm({ zone, rider }: { zone: ServiceZone; rider: Rider }): Reac
       ) : null}
       <PartySection form={form} />
       <AccessSection zone={zone} rider={rider} form={form} />
+      {origin && destination ? (
+        <ZoneMap
+          isEmbedded
+          label={t('booking.request.map')}
+          className="h-52 rounded-3xl border border-line"
+          origin={origin}
+          destination={destination}
+          vehicles="none"
+        />
+      ) : null}
       <CardFirstSheet {...form.cardQuestion} />
     </Screen>
   );

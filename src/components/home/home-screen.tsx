@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { ModeSwitch } from '@/components/booking/mode-switch';
 import { HeroScreen } from '@/components/ui/hero-screen';
-import { Pill } from '@/components/ui/pill';
 import { useCards } from '@/hooks/use-cards';
 import { useDeviceLocation } from '@/hooks/use-device-location';
 import { useFormat } from '@/hooks/use-format';
@@ -32,11 +31,12 @@ export function HomeScreen(): ReactElement {
   useCards();
 
   const cents = zone && rider && calculateFare(zone, rider, ONE_RIDER, now).totalCents;
+  const name = zone?.isSample ? t('booking.home.sample', { zone: zone.name }) : zone?.name;
   const subtitle =
     cents === undefined
-      ? zone?.name
+      ? name
       : t(cents > 0 ? 'booking.home.fare' : 'booking.home.free', {
-          zone: zone?.name,
+          zone: name,
           fare: format.money(cents),
         });
 
@@ -58,11 +58,6 @@ export function HomeScreen(): ReactElement {
       <SavedPlaces />
       <RecentTrips />
       <StopsNearRider location={location} />
-      {zone?.isSample ? (
-        <View className="self-center">
-          <Pill fill="surface" label={t('common.sample')} />
-        </View>
-      ) : null}
     </HeroScreen>
   );
 }
