@@ -2,9 +2,10 @@
 // need a build. It also runs it after every install in a checkout, which does not.
 import { join } from 'node:path';
 
-import { ROOT } from './lib/shell.mjs';
+import { ROOT, run } from './lib/shell.mjs';
 
 const isInstall = ['ci', 'install'].includes(process.env.npm_command);
 const isInCheckout = join(process.env.npm_config_local_prefix ?? ROOT, '/') === ROOT;
 
-if (!(isInstall && isInCheckout)) await import('./build.mjs');
+// Scripts read the tarball's name from the standard output of `npm pack`.
+if (!(isInstall && isInCheckout)) await run('node scripts/build.mjs 1>&2');

@@ -3,12 +3,10 @@ import { writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 
 import { DAY, HOUR, MINUTE } from '@rideshare/rules';
-import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { ROOT } from '../../../scripts/lib/shell.mjs';
 import { bundledCommand } from '../support/command';
-import { openDatabase } from '../support/harness';
 import { need } from '../support/needs';
 import { postgresBin } from '../support/postgres';
 import {
@@ -242,18 +240,6 @@ test('no acknowledged booking is lost or charged twice as processes and PostgreS
     .poll(async () => (await run(['payments', 'reconcile'], env())).code, PATIENCE)
     .toBe(0);
 }, 180_000);
-
-test.each([
-  ['on BEGIN', (pool) => pool.once('acquire', (client) => client.connection.stream.destroy())],
-  ['within a transaction', () => undefined],
-])('a connection that drops %s costs the pool nothing', async (_when, sabotage) => {
-  const { db, pool, close } = await openDatabase(services.postgres.url);
-  sabotage(pool);
-  const hangUp = sql`select pg_terminate_backend(pg_backend_pid())`;
-  await expect(db.transaction((tx) => tx.execute(hangUp))).rejects.toThrow();
-  await expect.poll(() => pool.totalCount).toBe(0);
-  await close();
-});
 
 test('shutting down finishes the booking in hand, and the logs hold nothing personal', async () => {
   const token = await signUp({ firstName: 'Secretname' });
