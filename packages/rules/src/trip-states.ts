@@ -63,6 +63,6 @@ export function cancellationTerms(trip: Cancellable, now: number): CancellationT
   };
 }
 
-export function isPositionStale(updatedAt: string, now: number): boolean {
-  return now - Date.parse(updatedAt) > POSITION_STALE_AFTER;
+export function isPositionStale(updatedAt: string | number, now: number): boolean {
+  return now - new Date(updatedAt).getTime() > POSITION_STALE_AFTER;
 }

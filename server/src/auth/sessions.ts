@@ -1,9 +1,10 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { DAY } from '@rideshare/rules';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
 import { type RiderRow, riders } from '../riders/tables';
 import { sessions } from './tables';
 
@@ -42,11 +43,16 @@ export async function signOut({ db, live }: Context, sessionId: string): Promise
   live.endSessions([sessionId]);
 }
 
-export async function findSession({ db, clock }: Context, token: string): Promise<Session | null> {
-  const [session] = await db
+const sessionById = preparedOnce((db) =>
+  db
     .select({ id: sessions.id, expiresAt: sessions.expiresAt, rider: riders })
     .from(sessions)
     .innerJoin(riders, eq(riders.id, sessions.riderId))
-    .where(and(eq(sessions.id, hashSecret(token)), gt(sessions.expiresAt, clock.now())));
-  return session ?? null;
+    .where(eq(sessions.id, sql.placeholder('id')))
+    .prepare('session_by_id'),
+);
+
+export async function findSession({ db, clock }: Context, token: string): Promise<Session | null> {
+  const [session] = await sessionById(db).execute({ id: hashSecret(token) });
+  return session && session.expiresAt > clock.now() ? session : null;
 }

@@ -1,8 +1,9 @@
 import type { FleetVehicle } from '@rideshare/rules';
-import { sql } from 'drizzle-orm';
+import { gte, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { preparedOnce } from '../db/prepared';
 import type { Fleet, Visit } from '../offers/planner/types';
 import { runs } from './tables';
 
@@ -11,24 +12,36 @@ type StoredRuns = ReadonlyMap<string, { version: number; visits: readonly Visit[
 const NO_VISITS: readonly Visit[] = [];
 const lastRead = new WeakMap<Context, StoredRuns>();
 
-/** Checks every run's version, but transfers only the runs that are newer than those known. */
-async function readRuns(db: Database, known: StoredRuns): Promise<StoredRuns> {
-  const newest = Math.max(0, ...[...known.values()].map(({ version }) => version));
-  const rows = await db
+const newest = sql.placeholder('newest');
+
+// The newest known run comes back too, without its visits, so that there is a row for the sum.
+const runsSince = preparedOnce((db) =>
+  db
     .select({
       vehicleId: runs.vehicleId,
       version: runs.version,
       visits: sql<Visit[] | null>`case when ${runs.version} > ${newest} then ${runs.visits} end`,
+      sumOfVersions: sql`(select sum(version) from runs)`.mapWith(Number),
     })
-    .from(runs);
-  const current = new Map<string, { version: number; visits: readonly Visit[] }>();
+    .from(runs)
+    .where(gte(runs.version, newest))
+    .prepare('runs_since'),
+);
+
+function versionsOf(stored: StoredRuns): number[] {
+  return Array.from(stored.values(), ({ version }) => version);
+}
+
+/** Transfers only the runs that are newer than those known. */
+async function readRuns(db: Database, known: StoredRuns): Promise<StoredRuns> {
+  const rows = await runsSince(db).execute({ newest: Math.max(0, ...versionsOf(known)) });
+  const current = new Map(known);
   for (const { vehicleId, version, visits } of rows) {
-    const run = visits ? { version, visits } : known.get(vehicleId);
-    // Versions go backwards only when the database has been restored under a running server.
-    if (run?.version !== version) return readRuns(db, new Map());
-    current.set(vehicleId, run);
+    if (visits) current.set(vehicleId, { version, visits });
   }
-  return current;
+  // The sums differ only if the table was emptied or restored under a running server.
+  const sum = versionsOf(current).reduce((total, version) => total + version, 0);
+  return sum === (rows[0]?.sumOfVersions ?? 0) ? current : readRuns(db, new Map());
 }
 
 /** Stands for a vehicle that has left the service file: with no seats, it must shed its rides. */

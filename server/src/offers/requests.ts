@@ -12,10 +12,11 @@ import {
   toIso,
   type TripRequestInput,
 } from '@rideshare/rules';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { preparedOnce } from '../db/prepared';
 import { readFleet } from '../fleet/read-fleet';
 import { ApiError, refuseIf } from '../http/api-error';
 import type { RiderRow } from '../riders/tables';
@@ -25,6 +26,30 @@ import { type RequestRow, requests, type StoredOffer } from './tables';
 
 /** A request holds a rider's exact points, so it is kept only while a retry may still need it. */
 const REQUEST_LIFETIME = DAY;
+
+const { placeholder } = sql;
+
+const insertRequest = preparedOnce((db) =>
+  db
+    .insert(requests)
+    .values({
+      id: placeholder('id'),
+      riderId: placeholder('riderId'),
+      input: placeholder('input'),
+      needs: placeholder('needs'),
+      offers: placeholder('offers'),
+      createdAt: placeholder('createdAt'),
+    })
+    .prepare('insert_request'),
+);
+
+const ownRequest = preparedOnce((db) =>
+  db
+    .select()
+    .from(requests)
+    .where(and(eq(requests.id, placeholder('id')), eq(requests.riderId, placeholder('riderId'))))
+    .prepare('own_request'),
+);
 
 function toStoredOffer(offer: PlannedOffer, fare: Fare, zone: ServiceZone): StoredOffer {
   const { ride, vehicle, reasons, pickupStop, dropoffStop } = offer;
@@ -74,15 +99,12 @@ export async function createRequest(
   const fare = calculateFare(service.zone, rider, input, now);
   const offers = planned.map((offer) => toStoredOffer(offer, fare, service.zone));
   const request = { id: randomUUID(), riderId: rider.id, input, needs, offers, createdAt: now };
-  await db.insert(requests).values(request);
+  await insertRequest(db).execute(request);
   return request;
 }
 
 export async function readRequest(db: Database, riderId: string, id: string): Promise<RequestRow> {
-  const [request] = await db
-    .select()
-    .from(requests)
-    .where(and(eq(requests.id, id), eq(requests.riderId, riderId)));
+  const [request] = await ownRequest(db).execute({ id, riderId });
   if (!request) throw new ApiError({ code: 'not_found' });
   return request;
 }
