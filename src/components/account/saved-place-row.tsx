@@ -1,4 +1,4 @@
-import { metresBetween, type SavedPlace, type Stop } from '@rideshare/rules';
+import type { SavedPlace } from '@rideshare/rules';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -7,17 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list';
 import { useStops } from '@/hooks/use-zone';
+import { nearestFirst } from '@/lib/nearest';
 
 export type SavedPlaceRowProps = { place: SavedPlace; onRename: () => void; onDelete: () => void };
 
-function nearestStop(place: SavedPlace, stops: Stop[]): Stop | undefined {
-  const distances = stops.map((stop) => metresBetween(place, stop));
-  return stops[distances.indexOf(Math.min(...distances))];
-}
-
 export function SavedPlaceRow({ place, onRename, onDelete }: SavedPlaceRowProps): ReactElement {
   const { t } = useTranslation();
-  const stop = nearestStop(place, useStops().data ?? []);
+  const stop = nearestFirst(useStops().data ?? [], place)[0]?.place;
   const name = place.label;
   const controls = (
     <>

@@ -32,7 +32,7 @@ export const account = {
   },
   alerts: {
     title: 'Notifications',
-    dispatched: 'Van on its way',
+    dispatched: 'Van on the way',
     arriving: 'Van almost there',
     delayed: 'Van running late',
     cancelled: 'Ride canceled',

@@ -5,7 +5,7 @@ export const notices = {
   dismiss: 'Dismiss this notice',
   van: 'Color: {{colour}}. Plate: {{plate}}.',
   titles: {
-    dispatched: 'Your van is on its way',
+    dispatched: 'Your van is on the way',
     arriving: 'Your van is almost there',
     arrived: 'Your van is here',
     delayed: 'Your van is running late',

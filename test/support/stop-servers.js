@@ -1,0 +1,1 @@
+module.exports = () => globalThis.standIns.forEach((server) => server.kill());
