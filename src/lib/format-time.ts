@@ -100,7 +100,9 @@ export function timeFormat(
     clock: (instant) => write('clock', instant),
     time: (instant) => dated(zonedClock(instant), instant, now),
     dateTime: (instant) => `${write('dayWithYear', instant)}, ${zonedClock(instant)}`,
-    window: (start, end) => t('common.units.range', ends(start, end, 'day')),
+    // A window often wraps, and must not do so before "AM".
+    window: (start, end) =>
+      t('common.units.range', ends(start, end, 'day')).replace(/(:\d\d) /g, '$1\u00a0'),
     windowSpoken: (start, end) => t('common.units.rangeSpoken', ends(start, end, 'daySpoken')),
     // A bare date parses as midnight UTC.
     date: (date) => write('date', date, 'UTC'),

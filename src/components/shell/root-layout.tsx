@@ -32,7 +32,7 @@ export function RootLayout(): ReactElement {
 
   return (
     <QueryClientProvider client={queryClient}>
-      {hasSettings ? <AppServices /> : null}
+      {isReady ? <AppServices /> : null}
       <ConnectionAnnouncer />
       <AppFrame>{isReady ? <AppStack /> : null}</AppFrame>
     </QueryClientProvider>

@@ -69,7 +69,11 @@ function ServiceDescription(): ReactElement {
       <Text tone="muted">{t('shell.welcome.description')}</Text>
       {zone ? (
         <View className="flex-row flex-wrap gap-2">
-          <Pill fill="secondary" label={zone.name} />
+          {zone.isSample ? (
+            <Pill fill="accent" label={t('common.sample')} />
+          ) : (
+            <Pill fill="secondary" label={zone.name} />
+          )}
           <Pill
             fill="secondary"
             label={
@@ -78,7 +82,6 @@ function ServiceDescription(): ReactElement {
                 : t('shell.welcome.free')
             }
           />
-          {zone.isSample ? <Pill fill="accent" label={t('common.sample')} /> : null}
         </View>
       ) : null}
     </View>
@@ -88,13 +91,14 @@ function ServiceDescription(): ReactElement {
 function Actions(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { wasExpired } = useSession();
+  const { wasExpired, wasDeleted } = useSession();
   const { signIn, isReady, isPending, hasFailed } = useSignIn();
   const language = useSettings((settings) => settings.language);
   const update = useSettings((settings) => settings.update);
   const otherLanguage = language === 'en' ? 'es' : 'en';
   return (
     <View className="gap-3">
+      {wasDeleted ? <Banner kind="success" message={t('account.deletion.done')} /> : null}
       {hasFailed ? <Banner kind="danger" message={t('shell.welcome.failed')} /> : null}
       {wasExpired && !hasFailed ? <Banner message={t('common.errors.unauthorised')} /> : null}
       <Button

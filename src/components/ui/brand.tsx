@@ -1,4 +1,4 @@
-import Bus from 'lucide-react-native/icons/bus';
+import BusFront from 'lucide-react-native/icons/bus-front';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ export function Brand(): ReactElement {
   const { isCramped } = useLayout();
   return (
     <View aria-hidden className="flex-row items-center gap-2.5">
-      <IconDisc icon={Bus} fill="accent" />
+      <IconDisc icon={BusFront} fill="accent" />
       {isCramped ? null : <Text variant="label">{t('common.appName')}</Text>}
     </View>
   );

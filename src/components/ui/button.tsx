@@ -2,6 +2,7 @@ import { type ReactElement, type Ref, useId } from 'react';
 import { View } from 'react-native';
 
 import type { Fill, Tone } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { hapticPress } from '@/lib/haptics';
 
 import { type Glyph, Icon } from './icon';
@@ -51,6 +52,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const reasonId = useId();
+  const { isCramped } = useLayout();
   const isOff = isDisabled || Boolean(disabledReason);
   const look: Look = LOOKS[variant];
   const fill = isOff && look.fill ? 'surface' : look.fill;
@@ -81,7 +83,7 @@ export function Button({
         className={`flex-row items-center justify-center gap-2 rounded-[32px] border py-2 ${size === 'large' ? 'min-h-16 px-5' : 'px-4'} ${fill ? border : 'border-transparent'}`}
         {...rest}
       >
-        {isLoading ? <Spinner /> : icon && <Icon icon={icon} size={20} tone={tone} />}
+        {isLoading ? <Spinner /> : icon && !isCramped && <Icon icon={icon} size={20} tone={tone} />}
         <Text variant={size === 'large' ? 'large' : 'strong'} tone={tone} className="text-center">
           {label}
         </Text>

@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { moveFocus } from '@/lib/focus';
 
 import { Column } from './column';
-import { DragToClose } from './drag-to-close';
+import { DragToClose, preloadGestures } from './gestures';
 import { IconButton } from './icon-button';
 import { ScrollBody, SETTLE_MS } from './screen-parts';
 import { Surface } from './surface';
@@ -28,6 +28,7 @@ export type SheetProps = {
 
 /** A modal panel from the bottom. Its button, a drag, the backdrop, Escape and Back all close it. */
 export function Sheet({ isOpen, ...rest }: SheetProps): ReactElement | null {
+  useEffect(preloadGestures, []);
   return isOpen ? <OpenSheet {...rest} /> : null;
 }
 
@@ -77,12 +78,8 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'isOpe
                   <Column className="pb-2 pt-2">
                     {handle}
                     <View
-                      pointerEvents="none"
-                      className="h-1 w-10 self-center rounded-full bg-edge"
-                    />
-                    <View
                       pointerEvents="box-none"
-                      className="flex-row items-center justify-end gap-3 pt-1"
+                      className="flex-row items-center justify-end gap-3 pt-2"
                     >
                       {isShort ? null : titleText}
                       <IconButton icon={X} label={t('common.close')} onPress={onClose} />

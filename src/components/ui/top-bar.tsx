@@ -46,7 +46,7 @@ export function TopBar({
       role="banner"
       pointerEvents="box-none"
       className="flex-row items-center gap-4 pb-2"
-      style={{ paddingTop: top + 8 }}
+      style={{ paddingTop: Math.max(top + 4, 12) }}
     >
       {back ? (
         <IconButton

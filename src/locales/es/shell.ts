@@ -23,7 +23,7 @@ export const shell: typeof en = {
     relay: 'Para una llamada de retransmisión, marque 711. En una emergencia, llame al 911.',
     booking: {
       title: 'Reserve un viaje',
-      body: 'En Inicio, elija “¿A dónde va?” y un lugar del área de servicio. Elija una oferta y confirme. Cada reserva es solo de ida.',
+      body: 'En Inicio, elija “¿Adónde va?” y un lugar del área de servicio. Elija una oferta y confirme. Cada reserva es solo de ida.',
     },
     pickup: {
       title: 'Encuentre su camioneta',

@@ -9,7 +9,7 @@ const CLOSING_SPEED = 900;
 export type DragToCloseProps = {
   onClose: () => void;
   /** Draws the panel, given the handle that drags it. */
-  children: (handle: ReactElement) => ReactNode;
+  children: (handle: ReactElement | null) => ReactNode;
 };
 
 /** Reanimated skips the spring back by itself when the system asks for less motion. */
@@ -31,7 +31,13 @@ export function DragToClose({ onClose, children }: DragToCloseProps): ReactEleme
       <Animated.View style={[{ flexShrink: 1 }, style]}>
         {children(
           <GestureDetector gesture={drag}>
-            <View collapsable={false} testID="sheet-handle" className="absolute inset-0" />
+            <View
+              collapsable={false}
+              testID="sheet-handle"
+              className="absolute inset-0 items-center pt-2"
+            >
+              <View className="h-1 w-10 rounded-full bg-edge" />
+            </View>
           </GestureDetector>,
         )}
       </Animated.View>
