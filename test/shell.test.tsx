@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -12,7 +13,7 @@ import * as useZoneModule from '@/hooks/use-zone';
 import * as crashes from '@/lib/crashes';
 import { useSettings } from '@/lib/settings-store';
 
-import { goOffline, goOnline, openApp, press, see } from './support/app';
+import { goOffline, goOnline, goTo, openApp, press, see } from './support/app';
 import { device } from './support/device';
 import { createRider } from './support/server';
 
@@ -117,6 +118,22 @@ describe('the shell', () => {
     await screen.findByRole('button', { name: /^Llamar al \(\d{3}\)/ });
     await waitFor(() => expect(focusMoves().at(-1)).toBe('Ayuda'));
     expect(screen.queryByRole('button', { name: 'Iniciar sesión' })).toBeNull();
+  });
+
+  test('every screen but the open ones needs a session', async () => {
+    await openApp();
+    const paths = getMockContext('./src/app')
+      .keys()
+      .filter((file) => !/_layout|not-found|callback|display|help|terms|^\.\/index/.test(file))
+      .map((file) => file.replace(/^\.|\/\(tabs\)|(\/index)?\.tsx$/g, '').replace('[id]', '1'));
+    expect(paths).toEqual(expect.arrayContaining(['/home', '/book', '/ride/1/van']));
+    for (const path of paths) {
+      await goTo(path);
+      expect([path, screen.queryAllByRole('button', { name: 'Sign in' }).length]).toEqual([
+        path,
+        1,
+      ]);
+    }
   });
 
   test('going offline is said once, however many screens are open', async () => {

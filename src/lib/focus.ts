@@ -1,6 +1,9 @@
 import { AccessibilityInfo, type HostInstance } from 'react-native';
 
 /** Moves the screen reader, and in a browser the keyboard too, to an element. */
-export function moveFocus(element: HostInstance | null): void {
+export function moveFocus(
+  element: HostInstance | null,
+  _options?: { preventScroll: boolean },
+): void {
   if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
 }

@@ -1,3 +1,4 @@
+import { displayPhone, type ServiceZone } from '@rideshare/rules';
 import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -15,15 +16,18 @@ import { Heading, Text } from '@/components/ui/text';
 import { reportError } from '@/lib/crashes';
 import { moveFocus } from '@/lib/focus';
 import { setPageTitle } from '@/lib/page';
+import { queryClient } from '@/lib/query-client';
+import { zoneKey } from '@/lib/query-keys';
 
 import { AppFrame } from './app-frame';
 
-/** Replaces the whole app after a crash, so it leans on neither the navigator nor server data. */
+/** Replaces the whole app after a crash, so it needs no navigator and fetches nothing. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const heading = useRef<NativeText>(null);
   const title = t('shell.crash.title');
+  const phone = queryClient.getQueryData<ServiceZone>(zoneKey)?.supportPhone;
 
   useEffect(() => {
     reportError(error);
@@ -45,6 +49,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
               {title}
             </Heading>
             <Text>{t('shell.crash.message')}</Text>
+            {phone ? <Text>{t('shell.crash.call', { phone: displayPhone(phone) })}</Text> : null}
           </Column>
         </ScrollBody>
       </Surface>

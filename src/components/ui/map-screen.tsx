@@ -59,7 +59,7 @@ export function MapScreen({ map, chips, children, ...screen }: MapScreenProps): 
         </View>
         <Surface
           fill="page"
-          className="-mt-6 w-full max-w-column flex-1 self-center overflow-hidden rounded-t-3xl border-t border-line"
+          className="-mt-6 flex-1 overflow-hidden rounded-t-3xl border-t border-line"
         >
           <StatusStrips />
           <ScrollBody footer={footer}>

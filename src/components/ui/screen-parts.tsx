@@ -52,28 +52,41 @@ export function ScreenFrame({ title, hasDarkTop, children }: ScreenFrameProps): 
 /** A phone's screen reader ignores a move of focus made during a transition. */
 export const SETTLE_MS = Platform.OS === 'web' ? 0 : 400;
 
-export type ArrivalHeadingProps = HeadingProps & { takesFocus?: boolean };
+type Arrival = {
+  takesFocus?: boolean;
+  /** Coming back to a list leaves it where the rider had scrolled it. */
+  keepsScroll?: boolean;
+};
+
+export type ArrivalHeadingProps = HeadingProps & Arrival;
 
 /** The screen's h1, which takes the focus each time the rider arrives. */
-export function ArrivalHeading({ takesFocus = true, ...rest }: ArrivalHeadingProps): ReactElement {
+export function ArrivalHeading({
+  takesFocus = true,
+  keepsScroll = false,
+  ...rest
+}: ArrivalHeadingProps): ReactElement {
   const heading = useRef<NativeText>(null);
   const isFocused = useIsFocused();
 
   useEffect(() => {
     if (!isFocused || !takesFocus) return;
-    const timer = setTimeout(() => moveFocus(heading.current), SETTLE_MS);
+    const timer = setTimeout(
+      () => moveFocus(heading.current, { preventScroll: keepsScroll }),
+      SETTLE_MS,
+    );
     return () => clearTimeout(timer);
-  }, [isFocused, takesFocus]);
+  }, [isFocused, takesFocus, keepsScroll]);
 
   return <Heading ref={heading} level={1} {...rest} />;
 }
 
-export type TitleBlockProps = { title: string; subtitle?: string; takesFocus?: boolean };
+export type TitleBlockProps = Arrival & { title: string; subtitle?: string };
 
-export function TitleBlock({ title, subtitle, takesFocus }: TitleBlockProps): ReactElement {
+export function TitleBlock({ title, subtitle, ...arrival }: TitleBlockProps): ReactElement {
   return (
     <View className="gap-1.5">
-      <ArrivalHeading takesFocus={takesFocus}>{title}</ArrivalHeading>
+      <ArrivalHeading {...arrival}>{title}</ArrivalHeading>
       {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
     </View>
   );

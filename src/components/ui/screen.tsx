@@ -37,7 +37,12 @@ export function Screen({
         <StatusStrips />
         <ScrollBody footer={footer} isTab={isTab}>
           <Column className="grow gap-6 pb-6 pt-3">
-            <TitleBlock title={title} subtitle={subtitle} takesFocus={!hasAutoFocus} />
+            <TitleBlock
+              title={title}
+              subtitle={subtitle}
+              takesFocus={!hasAutoFocus}
+              keepsScroll={isTab}
+            />
             {children}
           </Column>
         </ScrollBody>

@@ -36,13 +36,13 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'isOpe
   const { t } = useTranslation();
   const theme = useTheme();
   const { top } = useSafeAreaInsets();
-  const { isShort } = useLayout();
+  const { isCramped } = useLayout();
   const isStill = useReducedMotion();
   const heading = useRef<NativeText>(null);
   useFocusReturn();
 
   const titleText = (
-    <Heading ref={heading} className={isShort ? '' : 'flex-1'} pointerEvents="none">
+    <Heading ref={heading} className={isCramped ? '' : 'flex-1'} pointerEvents="none">
       {title}
     </Heading>
   );
@@ -81,13 +81,13 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'isOpe
                       pointerEvents="box-none"
                       className="flex-row items-center justify-end gap-3 pt-2"
                     >
-                      {isShort ? null : titleText}
+                      {isCramped ? null : titleText}
                       <IconButton icon={X} label={t('common.close')} onPress={onClose} />
                     </View>
                   </Column>
                   <ScrollBody footer={footer}>
                     <Column className="gap-4 pb-6 pt-1">
-                      {isShort ? titleText : null}
+                      {isCramped ? titleText : null}
                       {children}
                     </Column>
                   </ScrollBody>

@@ -78,6 +78,7 @@ export const shell = {
   crash: {
     title: 'Something went wrong',
     message: 'The app had a problem. Your booked trips are safe.',
+    call: 'For help, call {{phone}}.',
     restart: 'Back to the start',
   },
 };

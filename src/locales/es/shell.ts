@@ -80,6 +80,7 @@ export const shell: typeof en = {
   crash: {
     title: 'Algo salió mal',
     message: 'La app tuvo un problema. Sus viajes reservados están a salvo.',
+    call: 'Si necesita ayuda, llame al {{phone}}.',
     restart: 'Volver al inicio',
   },
 };
