@@ -2,7 +2,7 @@ import { MINUTE } from '@rideshare/rules';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { sendPage } from '../http/page';
-import type { Routes } from '../http/types';
+import { noContent, type Routes } from '../http/types';
 import { authorisationQueryShape, createOAuth, tokenRequestShape, tokenShape } from './oauth';
 import { isAllowedRedirect } from './redirects';
 import { signOut } from './sessions';
@@ -72,10 +72,10 @@ export const authRoutes: Routes = (app, context) => {
 
   app.delete(
     '/auth/session',
-    { schema: { summary: 'End this session, and its sockets' } },
+    { schema: { summary: 'End this session, and its sockets', response: noContent } },
     async ({ session }, reply) => {
       await signOut(context, session.id);
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 };

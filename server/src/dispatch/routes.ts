@@ -1,7 +1,7 @@
 import { idShape } from '@rideshare/rules';
 import { z } from 'zod';
 
-import { idParams, type Routes } from '../http/types';
+import { idParams, noContent, type Routes } from '../http/types';
 import { decideParatransit, listPendingApplications } from '../riders/paratransit';
 import { listRuns, recordTripEvent, reportPositions } from './operations';
 import {
@@ -35,11 +35,12 @@ export const dispatchRoutes: Routes = (app, context) => {
       schema: {
         summary: 'Report where vehicles are, about every 5 seconds',
         body: z.array(positionReportShape).max(1000),
+        response: noContent,
       },
     },
     ({ body }, reply) => {
       reportPositions(context, body);
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 

@@ -22,3 +22,5 @@ export type App = FastifyInstance<
 export type Routes = (app: App, context: Context) => void;
 
 export const idParams = z.object({ id: idShape });
+
+export const noContent = { 204: z.null() };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { isAllowedRedirect, originOf } from '../auth/redirects';
 import { ApiError } from '../http/api-error';
-import { idParams, type Routes } from '../http/types';
+import { idParams, noContent, type Routes } from '../http/types';
 import { askProcessor } from './ask-processor';
 import { addCard, deleteCard, listCards, makeDefault } from './cards';
 import { customerIdOf } from './ids';
@@ -83,7 +83,7 @@ export const paymentRoutes: Routes = (app, context) => {
       schema: {
         summary: 'Deletes a card, unless it backs an unsettled trip',
         params: idParams,
-        response: { 204: z.null() },
+        response: noContent,
       },
     },
     async ({ session, params }, reply) => {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { transact } from '../db/database';
 import { ApiError } from '../http/api-error';
-import { idParams, type Routes } from '../http/types';
+import { idParams, noContent, type Routes } from '../http/types';
 import { lockRider } from './lock-rider';
 import { places } from './tables';
 
@@ -69,14 +69,14 @@ export const placeRoutes: Routes = (app, { db }) => {
 
   app.delete(
     '/places/:id',
-    { schema: { summary: 'Delete a saved place', params: idParams } },
+    { schema: { summary: 'Delete a saved place', params: idParams, response: noContent } },
     async ({ session, params }, reply) => {
       const [place] = await db
         .delete(places)
         .where(ownPlace(session.rider.id, params.id))
         .returning();
       if (!place) throw new ApiError({ code: 'not_found' });
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 };

@@ -1,6 +1,6 @@
 import { profileInputShape, riderShape } from '@rideshare/rules';
 
-import type { Routes } from '../http/types';
+import { noContent, type Routes } from '../http/types';
 import { deleteRider } from './delete-rider';
 import { placeRoutes } from './place-routes';
 import { saveProfile, toRider } from './profile';
@@ -27,10 +27,10 @@ export const riderRoutes: Routes = (app, context) => {
 
   app.delete(
     '/riders/me',
-    { schema: { summary: 'Delete the account, unless a trip is active' } },
+    { schema: { summary: 'Delete the account, unless a trip is active', response: noContent } },
     async ({ session }, reply) => {
       await deleteRider(context, session.rider.id);
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 
