@@ -38,7 +38,7 @@ export const dispatchRoutes: Routes = (app, context) => {
         response: noContent,
       },
     },
-    ({ body }, reply) => {
+    async ({ body }, reply) => {
       reportPositions(context, body);
       return reply.code(204).send(null);
     },
