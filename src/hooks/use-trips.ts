@@ -44,7 +44,7 @@ export function usePastTrips(): UseInfiniteQueryResult<Trip[]> {
 /** `isFollowing` polls an active trip whenever the socket or notifications cannot be relied on. */
 export function useTrip(id: string, { isFollowing = false } = {}): UseQueryResult<Trip> {
   const isSocketUp = useIsSocketUp();
-  const areAlertsDenied = useAlertPermission().status === 'denied';
+  const lacksAlerts = useAlertPermission().status !== 'granted';
   return useQuery({
     queryKey: tripKeys.one(id),
     queryFn: () => loadTrip(id),
@@ -52,7 +52,7 @@ export function useTrip(id: string, { isFollowing = false } = {}): UseQueryResul
     refetchInterval: ({ state: { data: trip } }) => {
       if (!isFollowing || !trip || !isActive(trip.state)) return false;
       if (!isSocketUp) return POSITION_INTERVAL;
-      return areAlertsDenied && POLL_WITHOUT_ALERTS;
+      return lacksAlerts && POLL_WITHOUT_ALERTS;
     },
   });
 }

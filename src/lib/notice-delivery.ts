@@ -1,4 +1,4 @@
-import type { Notice, NoticeType, Trip } from '@rideshare/rules';
+import { HOUR, type Notice, type NoticeType, type Trip } from '@rideshare/rules';
 
 import { announce } from './announce';
 import { useConnectionStore } from './connection-store';
@@ -11,6 +11,7 @@ import { describeNewState, describeNotice, isStillTrue, type Wording } from './n
 import type { PushChannel } from './push-channel';
 import { queryClient } from './query-client';
 import { riderKey, zoneKey } from './query-keys';
+import { serverNow } from './server-clock';
 import { type NoticeToggle, useSettings } from './settings-store';
 import { loadTrip, onTripChange } from './trip-cache';
 import { fetchZone } from './zone-api';
@@ -86,7 +87,8 @@ export function startNoticeDelivery(channel: PushChannel): () => void {
   );
   const stopFollowing = onTripChange((trip, before) => {
     keepBannerTrue(trip);
-    if (trip.state === before.state) return;
+    // A trip in the offline copy may turn out to have ended days ago, which is not news.
+    if (trip.state === before.state || serverNow() - Date.parse(trip.updatedAt) > HOUR) return;
     inTurn(async () => {
       const words = describeNewState(await currentWording(), trip);
       if (words && !isStopped) announce(words);

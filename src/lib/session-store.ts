@@ -13,6 +13,7 @@ type SessionState = {
   isLoaded: boolean;
 };
 
+export const SESSION_KEY = 'session';
 export const NO_SESSION = {
   token: null,
   riderId: null,
@@ -23,7 +24,7 @@ export const NO_SESSION = {
 
 export const useSessionStore = create<SessionState>()(
   persist((): SessionState => ({ ...NO_SESSION, isLoaded: false }), {
-    name: 'session',
+    name: SESSION_KEY,
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ token, riderId, hasProfile }) => ({ token, riderId, hasProfile }),
     onRehydrateStorage: () => () => useSessionStore.setState({ isLoaded: true }),

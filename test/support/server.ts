@@ -26,7 +26,6 @@ export const server = {
   control: (name, body = {}) => call('POST', `/_standin/${name}`, body),
   advance: (advanceSeconds) => server.control('clock', { advanceSeconds }),
   now: async () => Date.parse((await server.advance(0)).now),
-  clearFaults: () => call('DELETE', '/_standin/faults'),
   ledger: () => call('GET', '/_standin/payments'),
   dispatch: caller('stand-in'),
   tripEvent: (trip, type, more = {}) =>

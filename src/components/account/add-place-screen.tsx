@@ -1,4 +1,5 @@
 import { MAX_PLACE_LABEL, type TripEnd } from '@rideshare/rules';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,9 @@ export function AddPlaceScreen({ onSaved, onClose }: AddPlaceScreenProps): React
   const adding = useAddPlace();
   const [picked, setPicked] = useState<TripEnd | null>(null);
   const suggestion = picked?.label ?? '';
+
+  // This is a step inside Saved places, so the system's Back must end only the step.
+  usePreventRemove(true, onClose);
 
   const pickAgain = (): void => {
     setPicked(null);

@@ -13,6 +13,7 @@ import { localPushChannel } from '@/lib/local-push-channel';
 import { startNoticeDelivery } from '@/lib/notice-delivery';
 import { noteOpenTrip } from '@/lib/notice-store';
 import { startOfflineCache } from '@/lib/offline-cache';
+import { followOtherTabs } from '@/lib/other-tabs';
 import { useSessionStore } from '@/lib/session-store';
 
 import { noticeDestination } from './notice-destination';
@@ -28,6 +29,7 @@ export function AppServices(): ReactElement | null {
   const isPopup = Platform.OS === 'web' && pathname === '/callback';
 
   useEffect(() => (isPopup ? undefined : startConnectionMonitor()), [isPopup]);
+  useEffect(() => (isPopup ? undefined : followOtherTabs()), [isPopup]);
   useEffect(() => noteOpenTrip(/^\/ride\/([^/]+)/.exec(pathname)?.[1] ?? null), [pathname]);
 
   return riderId && !isPopup ? <RiderServices riderId={riderId} /> : null;

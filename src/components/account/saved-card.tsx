@@ -1,10 +1,12 @@
 import type { PaymentMethod } from '@rideshare/rules';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
 import { ErrorBanner } from '@/components/ui/states';
 import { useSetDefaultCard } from '@/hooks/use-cards';
 import { useIsOffline } from '@/hooks/use-connection';
@@ -27,27 +29,29 @@ export function SavedCard({ card, onChanged, onDelete }: SavedCardProps): ReactE
 
   return (
     <Card role="listitem">
-      <CardSummary card={card} />
-      <ErrorBanner error={setDefault.error} />
-      <View className="-mb-2 flex-row flex-wrap justify-end border-t border-line pt-2">
-        {card.isDefault || card.isExpired ? null : (
-          <Button
-            variant="quiet"
-            label={t('account.cards.makeDefault')}
-            spokenLabel={t('account.cards.makeDefaultSpoken', { card: name })}
-            onPress={() => setDefault.mutate(card.id, { onSuccess })}
-            isLoading={setDefault.isPending}
-            isDisabled={isOffline}
-          />
-        )}
-        <Button
-          variant="quiet"
-          label={t('common.delete')}
-          spokenLabel={t('account.deleteSpoken', { name })}
+      <View className="flex-row items-center gap-3">
+        <View className="min-w-0 flex-1">
+          <CardSummary card={card} />
+        </View>
+        <IconButton
+          icon={Trash}
+          label={t('account.deleteSpoken', { name })}
           onPress={onDelete}
           isDisabled={isOffline}
         />
       </View>
+      <ErrorBanner error={setDefault.error} />
+      {card.isDefault || card.isExpired ? null : (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('account.cards.makeDefault')}
+          spokenLabel={t('account.cards.makeDefaultSpoken', { card: name })}
+          onPress={() => setDefault.mutate(card.id, { onSuccess })}
+          isLoading={setDefault.isPending}
+          isDisabled={isOffline}
+        />
+      )}
     </Card>
   );
 }

@@ -21,7 +21,7 @@ export const account = {
   settings: {
     title: 'Settings',
     account: 'Account',
-    profileDetail: 'Name, phone and accessibility needs',
+    profileDetail: 'Name, phone and needs',
     app: 'App',
     displayDetail: 'Language, colors and text size',
     terms: 'Terms and privacy',
@@ -100,7 +100,7 @@ export const account = {
     },
     submittedId: 'Your ID: {{id}}',
     lastValid: 'Last valid day: {{date}}',
-    endsSoon: 'Your approval ends soon. Call us to renew it.',
+    endsSoon: 'Your approval ends soon. Call to renew.',
     options: 'Enhanced options',
     needsNote: 'You do not need approval for a wheelchair van. Add your needs in Profile.',
     id: 'Paratransit ID',

@@ -23,7 +23,7 @@ export const account: typeof en = {
   settings: {
     title: 'Ajustes',
     account: 'Cuenta',
-    profileDetail: 'Nombre, teléfono y accesibilidad',
+    profileDetail: 'Nombre, teléfono y necesidades',
     app: 'Aplicación',
     displayDetail: 'Idioma, colores y tamaño del texto',
     terms: 'Términos y privacidad',

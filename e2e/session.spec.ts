@@ -1,0 +1,158 @@
+import { expect, test } from './support/fixtures';
+
+const title = (page) => page.getByRole('heading', { level: 1 });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const inTwoHours = async (backend) => (await backend.now()) + 2 * 3_600_000;
+
+async function openSignIn(page) {
+  const opened = page.waitForEvent('popup');
+  await button(page, 'Sign in').click();
+  return opened;
+}
+
+async function signIn(page, email) {
+  const popup = await openSignIn(page);
+  await popup.getByLabel('Email address').fill(email);
+  await button(popup, 'Send code').click();
+  await popup.getByLabel('Code').fill(await popup.locator('#sandbox-code').innerText());
+  await button(popup, 'Sign in').click();
+}
+
+/** Every file that SQLite has written, as text. */
+function readOfflineFiles(page) {
+  return page.evaluate(async () => {
+    const read = async (entry) => {
+      if (entry.kind === 'file') return (await entry.getFile()).text();
+      return (await Promise.all((await Array.fromAsync(entry.values())).map(read))).join('');
+    };
+    return read(await navigator.storage.getDirectory()).catch(String);
+  });
+}
+
+const untilSaved = (page, text) =>
+  expect.poll(async () => (await readOfflineFiles(page)).includes(text)).toBe(true);
+
+/** The page's own files still load, as they do on a phone, but the server does not answer. */
+async function cutOffServer(page, backend) {
+  await backend.sockets({ down: true });
+  await page.route('**/*', (route) =>
+    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
+  );
+}
+
+test('Acceptance check 1: a new rider signs in, sets up a profile, and sees the zone and no trips', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  await signIn(page, 'new@example.org');
+  await expect(title(page)).toHaveText('Set up your profile');
+
+  await button(page, 'Save and continue').click();
+  await expect(page.getByLabel('First name')).toBeFocused();
+  await expect(page.getByLabel('First name')).toHaveAccessibleDescription('Fill this in.');
+  await page.getByLabel('First name').fill('Sample');
+  await page.getByLabel('Mobile number').fill('(202) 555-0134');
+  await page.getByRole('checkbox', { name: 'I cannot use steps' }).click();
+  await page.getByLabel('Paratransit ID (optional)').fill('TEST-1');
+  await button(page, 'Save and continue').click();
+
+  await expect(page.locator('.map-zone')).toBeVisible();
+  await page.getByRole('tab', { name: 'My trips' }).click();
+  await expect(page.getByText('No trips yet – book your first ride.')).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(button(page, 'Paratransit status')).toHaveAccessibleDescription('Pending');
+});
+
+test('a sign-in that is closed or fails can be tried again, and an ended session leads back to it', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const rider = await backend.addRider();
+  const retryMessage = page.getByRole('main').getByText('Sign-in did not finish. Try again.');
+  await app.open('/');
+  await (await openSignIn(page)).close();
+  await expect(retryMessage).toBeVisible();
+
+  await backend.fault({ method: 'POST', path: '/auth/session', status: 500 });
+  await signIn(page, rider.email);
+  await expect(retryMessage).toBeVisible();
+  await signIn(page, rider.email);
+  await expect(page).toHaveURL('/home');
+
+  await rider.delete('/riders/me');
+  await expect(page.getByRole('main').getByText('You were signed out.')).toBeVisible();
+});
+
+test('Acceptance check 10: offline, the trip shows under the Offline banner with Cancel off, after a restart too', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const rider = await backend.addRider();
+  const trip = await rider.book({ requestedTime: await inTwoHours(backend) });
+  await app.open('/my-trips', { rider });
+  await untilSaved(page, trip.id);
+  await untilSaved(page, 'serviceHours');
+  await page.context().setOffline(true);
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
+
+  await cutOffServer(page, backend);
+  await page.context().setOffline(false);
+  await page.reload();
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  await page.getByRole('link', { name: trip.dropoffStop.name }).click();
+  await expect(button(page, 'Cancel trip')).toBeDisabled();
+
+  await page.unrouteAll();
+  await expect(button(page, 'Cancel trip')).toBeEnabled();
+  await expect(page.getByTestId('offline-banner')).toHaveCount(0);
+});
+
+test('Field case: a cancellation tried offline is not sent on reconnecting', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const rider = await backend.addRider();
+  const trip = await rider.book({ requestedTime: await inTwoHours(backend) });
+  await app.open(`/ride/${trip.id}`, { rider });
+  await button(page, 'Cancel trip').click();
+  await page.route('**/*', (route) => route.abort());
+  await button(page, 'Cancel for free').click();
+  await expect(button(page, 'Cancel for free')).toBeDisabled();
+
+  const methods = new Set();
+  page.on('request', (request) => methods.add(request.method()));
+  const caughtUp = page.waitForResponse(`**/trips/${trip.id}`);
+  await page.unrouteAll();
+  await caughtUp;
+  await expect(button(page, 'Cancel for free')).toBeEnabled();
+  expect([...methods]).toEqual(['GET']);
+  expect((await rider.get(`/trips/${trip.id}`)).state).toBe('booked');
+});
+
+test('a second tab works without the offline copy, and signing out there clears both', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const rider = await backend.addRider();
+  const trip = await rider.book({ requestedTime: await inTwoHours(backend) });
+  await app.open('/my-trips', { rider });
+  await untilSaved(page, trip.id);
+
+  const second = await page.context().newPage();
+  await second.goto('/my-trips');
+  await expect(second.getByRole('link', { name: trip.dropoffStop.name })).toBeVisible();
+  await second.getByRole('tab', { name: 'Settings' }).click();
+  await button(second, 'Sign out').click();
+  await button(second.getByRole('dialog'), 'Sign out').click();
+  await expect(button(second, 'Sign in')).toBeVisible();
+  await expect(button(page, 'Sign in')).toBeVisible();
+
+  const traces = new RegExp([rider.token, rider.id, rider.email, trip.id].join('|'));
+  await expect.poll(async () => traces.test(await readOfflineFiles(page))).toBe(false);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(traces);
+});
