@@ -38,6 +38,7 @@ export function useArrangedLine(needs: AccessibilityNeed[], party: Party): strin
   const plan = arrangementsFor(needs, party);
   const parts = [
     plan.wheelchairSpaces > 0 && t('booking.arranged.wheelchair'),
+    plan.isStepFree && t('booking.arranged.ramp'),
     plan.isStepFree && t('booking.arranged.stepFree'),
     plan.isDoorSide && t('booking.arranged.door'),
     plan.nearestStopOnly && t('booking.arranged.nearest'),

@@ -50,7 +50,6 @@ export function OfferTimer({
     announce(t('booking.offers.warning'));
   }, [isRunning, isLow, isOver, requestId, t]);
 
-  const clock = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
     <Surface
       fill={isLow ? 'warning' : 'surface'}
@@ -61,7 +60,7 @@ export function OfferTimer({
           icon={isLow ? TriangleAlert : Timer}
           variant="body"
           tone="heading"
-          text={t('booking.offers.left', { time: clock })}
+          text={t('booking.offers.left', { seconds })}
           spoken={t('booking.offers.leftSpoken', { count: seconds })}
         />
       </View>

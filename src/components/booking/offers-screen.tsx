@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
 import { ErrorBanner } from '@/components/ui/states';
+import { useLayout } from '@/hooks/use-layout';
 import { useOfferRefresh, useStepBack } from '@/hooks/use-offers';
 import { probeServer } from '@/lib/api';
 import { hapticPress } from '@/lib/haptics';
@@ -30,6 +31,7 @@ export function OffersScreen(): ReactElement {
   const quote = useOfferStore((state) => state.quote);
   const news = useOfferStore((state) => state.news);
   const isBooking = useOfferStore((state) => state.unanswered !== null);
+  const { isShort } = useLayout();
   const refreshing = useOfferRefresh();
   useStepBack(quote ? null : '/book');
 
@@ -43,7 +45,7 @@ export function OffersScreen(): ReactElement {
 
   const { request, offers } = quote;
   const { refresh, isRefreshing, error } = refreshing;
-  const footer = (
+  const timer = (
     <>
       <ErrorBanner error={error} />
       <OfferTimer
@@ -63,8 +65,10 @@ export function OffersScreen(): ReactElement {
         party: t('booking.request.party', { count: request.passengers }),
       })}
       step={STEPS.offers}
-      footer={footer}
+      footer={isShort ? null : timer}
     >
+      {/* Where nothing is pinned, the rider must meet the clock before the offers, not after. */}
+      {isShort ? timer : null}
       {news === 'refreshed' ? (
         <Banner key={first.requestId} message={t('booking.offers.refreshed')} />
       ) : null}

@@ -8,7 +8,7 @@ import { RadioGroup } from '@/components/ui/radio-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Heading, Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { horizonDates, slotNear, slotsOn } from '@/lib/pickup-times';
+import { bookableDates, slotNear, slotsOn } from '@/lib/pickup-times';
 
 export type TimesSheetProps = {
   zone: ServiceZone;
@@ -30,7 +30,7 @@ export function TimesSheet({ zone, now, value, onPick, onClose }: TimesSheetProp
   const { t } = useTranslation();
   const format = useFormat();
   const [chosen, setChosen] = useState(() => slotNear(zone, now, value));
-  const dates = horizonDates(zone, now).filter((date) => slotsOn(zone, date, now).length > 0);
+  const dates = bookableDates(zone, now);
   const slots = chosen ? slotsOn(zone, chosen.date, now) : [];
 
   const pickDate = (date: string): void => {
