@@ -142,6 +142,11 @@ test('the colours follow the system', async ({ app, page }) => {
   await expect(title(page)).toHaveCSS('color', 'rgb(255, 255, 255)');
 });
 
+test('the layout audit finds a small target and clipped text', async ({ page }) => {
+  await page.setContent('<button>Go</button><p style="width:40px;overflow:hidden">Paratransit</p>');
+  await expect(expectSoundLayout(page)).rejects.toThrow(/Small target: Go.*Clipped: Paratransit/s);
+});
+
 for (const [settings, width, height] of [
   [{ theme: 'light', language: 'en' }, 390, 844],
   [{ theme: 'dark', language: 'es', textScale: 2 }, 320, 568],

@@ -1,7 +1,7 @@
 // Draws the app's icons into assets/. Run `npm run icons` after changing the mark or the theme.
 import { chromium } from '@playwright/test';
 
-import { findBrowser } from '../e2e/support/browser';
+import playwrightConfig from '../playwright.config';
 import { themes } from '../src/constants/theme';
 
 const { hero, accent, page: white } = themes.light;
@@ -32,21 +32,17 @@ const ICONS = [
   ['favicon', 96, badge(50)],
 ] as const;
 
-const browser = await chromium.launch({
-  executablePath: findBrowser(),
-  args: [
-    '--disable-background-networking',
-    '--disable-component-update',
-    '--disable-sync',
-    '--disable-quic',
-  ],
-});
-const page = await browser.newPage();
-for (const [name, size, drawing] of ICONS) {
-  await page.setViewportSize({ width: size, height: size });
-  await page.setContent(
-    `<svg viewBox="0 0 100 100" style="position:fixed;inset:0">${drawing}</svg>`,
-  );
-  await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+async function drawIcons(): Promise<void> {
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
+  const page = await browser.newPage();
+  for (const [name, size, drawing] of ICONS) {
+    await page.setViewportSize({ width: size, height: size });
+    await page.setContent(
+      `<svg viewBox="0 0 100 100" style="position:fixed;inset:0">${drawing}</svg>`,
+    );
+    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+  }
+  await browser.close();
 }
-await browser.close();
+
+void drawIcons();
