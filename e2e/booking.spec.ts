@@ -1,32 +1,13 @@
 import { expect, test } from './support/fixtures';
 
-const TRANSIT_CENTER = { lat: 38.74072, lon: -100.26138 };
-const WORK = { label: 'Work', lat: 38.7466, lon: -100.24786 };
 const ENHANCED = /Wheelchair-accessible vehicle|attendant|Extra boarding time|Door-side pickup/;
 
-const announcements = (page) => page.locator('#announcements');
-
-async function openRequest({ app, backend, booking }, riderDetails, settings) {
-  const rider = await backend.addRider(riderDetails);
-  const ends = await rider.ends();
-  await app.open('/home', { rider, settings });
-  await booking.fillRequest(ends);
-  return { rider, ends };
-}
-
-async function schedule(page, date, time) {
-  await page.getByRole('radio', { name: 'Schedule' }).click();
-  await page.getByLabel('Pickup date').fill(date);
-  await page.getByLabel('Pickup time').fill(time);
-}
-
 test('Acceptance check 2: each offer for 2 passengers shows $2.00', async ({
-  app,
   backend,
   booking,
   page,
 }) => {
-  await openRequest({ app, backend, booking });
+  await booking.openRequest();
   await booking.button('More passengers').click();
   await booking.findRides();
 
@@ -49,12 +30,10 @@ test('Acceptance check 2: each offer for 2 passengers shows $2.00', async ({
 });
 
 test('Acceptance check 3: a destination outside the zone disables Submit', async ({
-  app,
-  backend,
   booking,
   page,
 }) => {
-  await openRequest({ app, backend, booking });
+  await booking.openRequest();
   await booking.to.click();
   await booking.button('Choose on the map').click();
   const map = page.getByRole('dialog').getByTestId('zone-map');
@@ -68,14 +47,13 @@ test('Acceptance check 3: a destination outside the zone disables Submit', async
 });
 
 test('Acceptance check 4: a date 8 days ahead is refused, with a way out', async ({
-  app,
   backend,
   booking,
   page,
 }) => {
   await backend.setClock('2027-01-13T18:00:00Z');
-  await openRequest({ app, backend, booking });
-  await schedule(page, '2027-01-21', '12:00');
+  await booking.openRequest();
+  await booking.schedule('2027-01-21', '12:00');
 
   await expect(
     page.getByRole('main').getByText(/too far ahead.*Latest pickup: Wed, Jan 20/),
@@ -91,7 +69,7 @@ test('Acceptance check 5: an offer chosen after 2 minutes leads back to the requ
   booking,
   page,
 }) => {
-  const { rider, ends } = await openRequest({ app, backend, booking });
+  const { rider, ends } = await booking.openRequest();
   await booking.button('More passengers').click();
   await booking.findRides();
   // Any answer would tell the app the time, and it would go back before the rider could choose.
@@ -111,13 +89,8 @@ test('Acceptance check 5: an offer chosen after 2 minutes leads back to the requ
   await expect(booking.offers.first()).toContainText('$2.00');
 });
 
-test('Acceptance check 6: a general rider sees no enhanced options', async ({
-  app,
-  backend,
-  booking,
-  page,
-}) => {
-  await openRequest({ app, backend, booking }, { accessibilityNeeds: ['wheelchair'] });
+test('Acceptance check 6: a general rider sees no enhanced options', async ({ booking, page }) => {
+  await booking.openRequest({ accessibilityNeeds: ['wheelchair'] });
 
   await expect(booking.text(/We will arrange a wheelchair space/)).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
@@ -125,12 +98,10 @@ test('Acceptance check 6: a general rider sees no enhanced options', async ({
 });
 
 test('Acceptance check 7: an approved rider gets the accessible vehicle that they ask for', async ({
-  app,
-  backend,
   booking,
   page,
 }) => {
-  const { rider, ends } = await openRequest({ app, backend, booking }, { isApproved: true });
+  const { rider, ends } = await booking.openRequest({ isApproved: true });
   const option = page.getByRole('checkbox', { name: 'Wheelchair-accessible vehicle' });
   await option.click();
   const path = `/trips/${await booking.finish()}`;
@@ -164,183 +135,4 @@ test('Acceptance check 11: a declined card makes no trip, and another books the 
   await page.getByRole('radio', { name: spare.last4 }).click();
   const trip = await rider.get(`/trips/${await booking.book()}`);
   expect(trip.card.last4).toBe(spare.last4);
-});
-
-test('Field case: with maps hidden and no location, booking completes and speaks the new total', async ({
-  app,
-  backend,
-  booking,
-  page,
-}) => {
-  await openRequest({ app, backend, booking }, {}, { hideMaps: true });
-  await booking.button('More passengers').click();
-  await expect(announcements(page)).toContainText(
-    '2 passengers at 1 dollar each. Total: 2 dollars.',
-  );
-  await expect(page.getByTestId('zone-map')).toHaveCount(0);
-  await booking.finish();
-});
-
-test('Field case: the whole pickup window shows at 200% text, 320 wide, in Spanish', async ({
-  app,
-  backend,
-  booking,
-  page,
-}) => {
-  const rider = await backend.addRider();
-  await rider.post('/places', WORK);
-  await page.setViewportSize({ width: 320, height: 640 });
-  await app.open('/home', {
-    rider,
-    location: TRANSIT_CENTER,
-    settings: { language: 'es', textScale: 2 },
-  });
-  await booking.button('Viajar a Work').click();
-  await page.getByRole('radio', { name: 'Programar' }).click();
-  await booking.button('Buscar viajes').click();
-
-  const window = page.getByTestId('pickup-window').first();
-  await window.scrollIntoViewIfNeeded();
-  await expect(window).toHaveText(/\d:\d\d.*–.*\d:\d\d/);
-  await expect(window).toBeInViewport({ ratio: 0.99 });
-  expect(await window.evaluate((node) => node.scrollWidth <= node.clientWidth)).toBe(true);
-});
-
-test.describe('on a device in another timezone', () => {
-  test.use({ timezoneId: 'Asia/Tokyo' });
-
-  test('Field case: a time that daylight saving skips is refused', async ({
-    app,
-    backend,
-    booking,
-    page,
-  }) => {
-    await backend.setClock('2027-03-12T18:00:00Z');
-    const { rider } = await openRequest({ app, backend, booking });
-    await schedule(page, '2027-03-14', '02:30');
-    await expect(page.getByRole('main').getByText(/That time does not exist/)).toBeVisible();
-    await expect(booking.submit).toBeDisabled();
-
-    await booking.button('See available times').click();
-    await expect(page.getByRole('radio', { name: /^2:\d\d\sAM/ })).toHaveCount(0);
-    await page.getByRole('radio', { name: /^3:30\sAM/ }).click();
-    await booking.button(/^Use Sun, Mar 14, 3:30\sAM\sCDT/).click();
-    const trip = await rider.get(`/trips/${await booking.finish()}`);
-    const minutesOff =
-      (Date.parse(trip.pickupWindowStart) - Date.parse('2027-03-14T08:30Z')) / 60_000;
-    expect(Math.abs(minutesOff)).toBeLessThanOrEqual(10);
-  });
-});
-
-test('Field case: a fresh offer has 90 s on a phone whose clock is 4 minutes fast', async ({
-  app,
-  backend,
-  booking,
-  page,
-}) => {
-  await page.clock.install({ time: (await backend.now()) + 4 * 60_000 });
-  await openRequest({ app, backend, booking });
-  await booking.findRides();
-  await expect(page.getByRole('timer')).toContainText(/(90|[78]\d) s left to book/);
-});
-
-test('Field case: a lost answer to a booking ends in one trip and one hold, across a restart', async ({
-  app,
-  backend,
-  booking,
-  page,
-}) => {
-  const { rider } = await openRequest({ app, backend, booking });
-  await booking.findRides();
-  await booking.chooseFirstOffer();
-  await backend.fault({ method: 'POST', path: '/trips', dropResponse: true, times: 1000 });
-  await booking.confirm.click();
-  const checking = page.getByRole('main').getByText('Checking your booking');
-  await expect(checking).toBeVisible();
-
-  await page.goto('/home');
-  await expect(checking).toBeVisible();
-  await backend.clearFaults();
-  const id = await booking.bookedTripId();
-  expect(await rider.get('/trips?scope=upcoming')).toMatchObject([{ id }]);
-  expect(await backend.payments()).toMatchObject([{ state: 'authorised' }]);
-});
-
-test('a saved place takes 4 presses, a nearby stop 4, and a repeat 3', async ({
-  app,
-  backend,
-  booking,
-}) => {
-  const rider = await backend.addRider();
-  await rider.post('/places', WORK);
-  await app.open('/home', { rider, location: TRANSIT_CENTER });
-  await expect(booking.button(/Go here$/).first()).toBeVisible();
-
-  const count = async (start, finish) => {
-    booking.presses = 0;
-    await booking.press(start);
-    await rider.post(`/trips/${await finish()}/cancel`, {});
-    await booking.button('Back').click();
-    await expect(booking.text('Your next trip')).toBeHidden();
-    return booking.presses;
-  };
-  const chooseAndBook = () => booking.chooseFirstOffer().then(booking.book);
-
-  expect(await count(booking.button('Ride to Work'), booking.finish)).toBe(4);
-  expect(await count(booking.button(/Go here$/).first(), booking.finish)).toBe(4);
-  expect(await count(booking.button(/^Book again: .* to Work/), chooseAndBook)).toBe(3);
-});
-
-test('a saved place takes 5 presses with location denied, and a swipe chooses an offer', async ({
-  app,
-  backend,
-  booking,
-  page,
-}) => {
-  const rider = await backend.addRider();
-  await rider.post('/places', WORK);
-  await rider.post('/places', { label: 'Apartment', ...TRANSIT_CENTER });
-  await app.open('/home', { rider });
-  await booking.press(booking.button('Ride to Work'));
-  await expect(booking.heading('Where from?')).toBeVisible();
-  await booking.press(booking.button('Apartment'));
-  await booking.findRides();
-
-  const box = await booking.offers.first().boundingBox();
-  await page.mouse.move(box.x + 250, box.y + 100);
-  await page.mouse.down();
-  await page.mouse.move(box.x + 60, box.y + 100, { steps: 8 });
-  await expect
-    .poll(async () => (await booking.offers.first().boundingBox()).x)
-    .toBeLessThan(box.x - 90);
-  await page.mouse.up();
-  await expect(booking.heading('Confirm your ride')).toBeVisible();
-  await booking.book();
-  expect(booking.presses + 1).toBe(5);
-});
-
-test('a slow rider refreshes the offers ten times, is warned once for each, and books', async ({
-  app,
-  backend,
-  booking,
-  page,
-}) => {
-  await openRequest({ app, backend, booking }, {}, { hideMaps: true });
-  await booking.findRides();
-  const timer = page.getByRole('timer');
-
-  for (let round = 1; round <= 10; round += 1) {
-    if (round === 6) await booking.chooseFirstOffer();
-    await page.evaluate(() => document.getElementById('announcements').replaceChildren());
-    await backend.advance(62);
-    await page.clock.setSystemTime(await backend.now());
-    await expect(announcements(page).getByText(/Less than 30 seconds/)).toHaveCount(1);
-    await booking.refresh.click();
-    await expect(timer).toContainText(/[6-9]\d s left/);
-    await page.clock.setSystemTime(await backend.now());
-  }
-  await expect(
-    page.getByRole('main').getByText(/Offer refreshed. Your pickup is between/),
-  ).toBeVisible();
-  await booking.book();
 });

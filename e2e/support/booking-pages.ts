@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 /** Home and the booking screens, in English. `presses` counts what `press` has pressed. */
-export function bookingPages(page) {
+export function bookingPages({ page, app, backend }) {
   const button = (name) => page.getByRole('button', { name });
   const heading = (name) => page.getByRole('heading', { name, level: 1 });
 
@@ -38,6 +38,21 @@ export function bookingPages(page) {
       await expect(heading('Where from?')).toBeVisible();
       await pages.pickStop(from);
       await expect(heading('Your trip')).toBeVisible();
+    },
+
+    /** Signs a new rider in and fills Trip request for them. */
+    async openRequest(riderDetails, settings) {
+      const rider = await backend.addRider(riderDetails);
+      const ends = await rider.ends();
+      await app.open('/home', { rider, settings });
+      await pages.fillRequest(ends);
+      return { rider, ends };
+    },
+
+    async schedule(date, time) {
+      await page.getByRole('radio', { name: 'Schedule' }).click();
+      await page.getByLabel('Pickup date').fill(date);
+      await page.getByLabel('Pickup time').fill(time);
     },
 
     async findRides() {

@@ -58,5 +58,5 @@ export const test = base.extend({
   ],
   baseURL: ({ standIn }, provide) => provide(standIn.url),
   app: ({ page }, provide) => provide(appIn(page)),
-  booking: ({ page }, provide) => provide(bookingPages(page)),
+  booking: ({ page, app, backend }, provide) => provide(bookingPages({ page, app, backend })),
 });

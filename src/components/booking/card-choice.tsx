@@ -24,7 +24,7 @@ export function CardChoice({ card, isLocked, onChange, adding }: CardChoiceProps
 
   return (
     <View className="-mt-3">
-      <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Heading variant="large">{label}</Heading>
         {card ? (
           <Button {...adding} variant="quiet" icon={Plus} label={t('booking.confirm.addAnother')} />

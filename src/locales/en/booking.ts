@@ -12,7 +12,7 @@ export const booking = {
     opens: 'Next opening: {{time}}',
     schedule: 'Schedule a ride',
     resume: 'Finish your trip request',
-    resumeDetail: 'To {{place}}',
+    resumeDetail: 'To: {{place}}',
     discard: 'Discard this trip request',
     nextTrip: 'Your next trip',
     moreTrips: 'See all {{count}} upcoming trips',
@@ -20,7 +20,7 @@ export const booking = {
     savePlaceDetail: 'Add home, work or anywhere you go often.',
     editPlaces: 'Add or edit places',
     again: 'Ride again',
-    againFrom: 'From {{place}}',
+    againFrom: 'From: {{place}}',
     againSpoken: 'Book again: {{from}} to {{to}}',
     nearby: 'Nearby stops',
     startHere: 'Start here',
@@ -141,7 +141,7 @@ export const booking = {
   },
   offers: {
     title: 'Choose a ride',
-    subtitle: 'To {{place}}, for {{party}}',
+    subtitle: 'To: {{place}}, for {{party}}',
     reasons: {
       best: 'Fastest, least walking',
       soonest: 'Soonest',

@@ -14,7 +14,7 @@ export const booking: typeof en = {
     opens: 'Próxima apertura: {{time}}',
     schedule: 'Programar un viaje',
     resume: 'Termine su solicitud de viaje',
-    resumeDetail: 'A {{place}}',
+    resumeDetail: 'Hasta: {{place}}',
     discard: 'Descartar esta solicitud de viaje',
     nextTrip: 'Su próximo viaje',
     moreTrips: 'Ver los {{count}} próximos viajes',
@@ -22,7 +22,7 @@ export const booking: typeof en = {
     savePlaceDetail: 'Agregue su casa, su trabajo u otro lugar frecuente.',
     editPlaces: 'Agregar o editar lugares',
     again: 'Repetir un viaje',
-    againFrom: 'Desde {{place}}',
+    againFrom: 'Desde: {{place}}',
     againSpoken: 'Reservar de nuevo: de {{from}} a {{to}}',
     nearby: 'Paradas cercanas',
     startHere: 'Salir de aquí',
@@ -144,7 +144,7 @@ export const booking: typeof en = {
   },
   offers: {
     title: 'Elija un viaje',
-    subtitle: 'A {{place}}, para {{party}}',
+    subtitle: 'Hasta: {{place}}, para {{party}}',
     reasons: {
       best: 'Más rápido y menos a pie',
       soonest: 'Sale antes',
