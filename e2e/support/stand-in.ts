@@ -4,7 +4,8 @@ import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'no
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-const ROOT = resolve(__dirname, '../..');
+// Not __dirname, which tsx gets wrong when an ES module imports this file.
+const ROOT = resolve(__filename, '../../..');
 const BUNDLE = join(ROOT, 'dist/server/main.js');
 const SAMPLE = join(ROOT, 'server/sample');
 
