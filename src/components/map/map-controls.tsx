@@ -13,7 +13,7 @@ const FLOATING = { boxShadow: '0 1px 4px #0B0A1840' };
 
 type MapControlsProps = { camera: RefObject<MapCamera | null>; lift: number };
 
-/** A button for each gesture. They wrap into a second column where the map is low. */
+/** A button for each gesture. */
 export function MapControls({ camera, lift }: MapControlsProps): ReactElement {
   const { t } = useTranslation();
   const look = { fill: 'card', style: FLOATING } as const;

@@ -50,7 +50,7 @@ function viewportOf(region: Region, { width, height }: LayoutRectangle): Viewpor
 }
 
 export function MapSurface({ ref, ...props }: MapSurfaceProps): ReactElement {
-  const { polygon, stops, walks, frame, inset, isEmbedded, onPick, children } = props;
+  const { polygon, isZoneFaint, stops, walks, frame, inset, isEmbedded, onPick, children } = props;
   const { isDark } = useTheme();
   const palette = useMapPalette();
   const format = useFormat();
@@ -114,7 +114,7 @@ export function MapSurface({ ref, ...props }: MapSurfaceProps): ReactElement {
           key={index}
           coordinates={outer.map(toCoordinate)}
           holes={holes.map((hole) => hole.map(toCoordinate))}
-          strokeColor={palette.zone}
+          strokeColor={isZoneFaint ? `${palette.zone}40` : palette.zone}
           strokeWidth={2}
           fillColor={`${palette.zone}14`}
         />

@@ -1,13 +1,13 @@
 import type { ThemeName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-type Ground = Record<'land' | 'street' | 'majorStreet', string>;
+type Ground = Record<'land' | 'outside' | 'street' | 'majorStreet', string>;
 export type MapPalette = Ground & Record<'zone' | 'name' | 'stop' | 'stopFill' | 'walk', string>;
 
 const GROUNDS: Record<ThemeName, Ground> = {
-  light: { land: '#E9EDF4', street: '#FFFFFF', majorStreet: '#FBE7B2' },
-  dark: { land: '#14132A', street: '#302F52', majorStreet: '#4B4878' },
-  contrast: { land: '#FFFFFF', street: '#949494', majorStreet: '#595959' },
+  light: { land: '#DFE8F6', outside: '#F2F3F6', street: '#FFFFFF', majorStreet: '#FDEBBB' },
+  dark: { land: '#1A1C3B', outside: '#0F0E1F', street: '#33365C', majorStreet: '#514F80' },
+  contrast: { land: '#FFFFFF', outside: '#E0E0E0', street: '#949494', majorStreet: '#595959' },
 };
 
 export function useMapPalette(): MapPalette {

@@ -56,8 +56,8 @@ export function RiderPin({ point }: { point: Point }): ReactElement {
   return (
     <MapPin point={point} label={t('map.you')} layer={1} isMoving>
       <View className="h-11 w-11 items-center justify-center">
-        <View className="absolute inset-0 rounded-full bg-action opacity-20" />
-        <View className="h-5 w-5 rounded-full border-[3px] border-onHero bg-action" />
+        <View className="absolute inset-0 rounded-full bg-heading opacity-15" />
+        <View className="h-5 w-5 rounded-full border-[3px] border-card bg-heading" />
       </View>
     </MapPin>
   );

@@ -16,6 +16,7 @@ export type MapInset = { top: number; right: number; bottom: number; left: numbe
 export type MapSurfaceProps = {
   ref: Ref<MapCamera>;
   polygon: ZonePolygon;
+  isZoneFaint: boolean;
   stops: Stop[];
   walks: Walk[];
   /** Kept in view until the rider moves the map. */

@@ -42,6 +42,8 @@ function MapContent(props: ZoneMapProps & { polygon: ZonePolygon }): ReactElemen
   const walks: Walk[] = [];
   if (origin && pickup) walks.push([origin, pickup]);
   if (dropoff && destination) walks.push([dropoff, destination]);
+  // Once a trip has its stops, the others only distract, and the zone's edge looks like a route.
+  const hasOwnStops = Boolean(pickup ?? dropoff);
   // Flags and vans overhang their points; the zone's outline does not.
   const margin = focus.length > 0 ? 40 : 16;
 
@@ -50,8 +52,8 @@ function MapContent(props: ZoneMapProps & { polygon: ZonePolygon }): ReactElemen
       <MapSurface
         ref={camera}
         polygon={polygon}
-        // Once a trip has its stops, the others only distract.
-        stops={pickup ? NO_STOPS : stops}
+        isZoneFaint={hasOwnStops}
+        stops={hasOwnStops ? NO_STOPS : stops}
         walks={walks}
         frame={frameFor(focus, location, polygon)}
         inset={{

@@ -3,7 +3,7 @@ import { router, useFocusEffect } from 'expo-router';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useVanWords } from '@/components/map/use-van-words';
 import { Button } from '@/components/ui/button';
@@ -20,11 +20,19 @@ import { RoutedTrip } from './routed-trip';
 import { TripTiming } from './trip-timing';
 import { WayToStop } from './way-in-words';
 
+/** A generous average, as a share of the font size. */
+const LETTER_WIDTH = 0.66;
+
 function DriverCard({ trip }: { trip: Trip }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const firstName = useRider().data?.firstName;
+  const { width, fontScale } = useWindowDimensions();
   if (!firstName) return null;
+  // As large as the longest word allows, to be read through a windshield.
+  const letters = Math.max(...firstName.split(/[\s-]/).map((word) => word.length));
+  const room = (Math.min(width, 640) - 88) / fontScale;
+  const fontSize = Math.round(Math.max(28, Math.min(72, room / (letters * LETTER_WIDTH))));
   return (
     <Card fill="hero" className="items-center rounded-3xl py-6">
       <Text variant="label" className="text-center">
@@ -33,7 +41,7 @@ function DriverCard({ trip }: { trip: Trip }): ReactElement | null {
       <Text
         variant="display"
         className="max-w-full text-center"
-        style={{ fontSize: 60, lineHeight: 68 }}
+        style={{ fontSize, lineHeight: fontSize * 1.15 }}
       >
         {firstName}
       </Text>

@@ -9,6 +9,7 @@ import { useChoiceKeys } from '@/components/ui/use-choice-keys';
 import { useTheme } from '@/hooks/use-theme';
 
 const RATINGS = [1, 2, 3, 4, 5] as const;
+const MEANINGS = { 1: 'awful', 2: 'bad', 3: 'okay', 4: 'good', 5: 'great' } as const;
 export type Rating = (typeof RATINGS)[number];
 
 export type StarPickerProps = { value: Rating | null; onChange: (rating: Rating) => void };
@@ -18,7 +19,7 @@ export function StarPicker({ value, onChange }: StarPickerProps): ReactElement {
   const { colors } = useTheme();
   const choice = useChoiceKeys(RATINGS, value, onChange);
   const nameOf = (count: Rating): string =>
-    `${t('trips.rate.stars', { count })}, ${t(`trips.rate.meanings.${count}`)}`;
+    `${t('trips.rate.stars', { count })}, ${t(`trips.rate.meanings.${MEANINGS[count]}`)}`;
 
   return (
     <View className="gap-1">

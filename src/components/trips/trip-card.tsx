@@ -1,4 +1,4 @@
-import { isActive, type Trip } from '@rideshare/rules';
+import { isActive, type PaymentState, type Trip } from '@rideshare/rules';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, Ref } from 'react';
@@ -36,7 +36,7 @@ function useStateLook(trip: Trip): { label: string; fill: Fill } {
   return { label: t(`trips.state.${phase}`), fill: FILLS[phase] };
 }
 
-const NOT_TAKEN = ['voiding', 'voided', 'refunding', 'refunded', 'capture_failed'];
+const NOT_TAKEN: PaymentState[] = ['voiding', 'voided', 'refunding', 'refunded', 'capture_failed'];
 
 export function TripCard({ trip, ref }: { trip: Trip; ref?: Ref<View> }): ReactElement {
   const { t } = useTranslation();

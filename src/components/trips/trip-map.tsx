@@ -21,9 +21,8 @@ export function TripMap({ trip }: { trip: Trip }): ReactElement {
       label={t('trips.status.map')}
       location={walker}
       origin={isOnboard ? null : (walker ?? origin)}
-      pickup={pickupStop}
-      dropoff={dropoffStop}
-      destination={destination}
+      pickup={isOnboard ? null : pickupStop}
+      {...(isOnboard || !van ? { dropoff: dropoffStop, destination } : {})}
       vehicles={van ? [van] : 'none'}
       focus={van ? [van, ...ahead] : [origin, pickupStop, dropoffStop, destination]}
     />

@@ -1,4 +1,4 @@
-import type { Trip } from '@rideshare/rules';
+import type { PaymentState, Trip } from '@rideshare/rules';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +9,13 @@ import { useFormat } from '@/hooks/use-format';
 
 import { PaymentNote } from './payment-note';
 
+const NEVER_CHARGED: PaymentState[] = ['none', 'voiding', 'voided'];
 const KNOWN_REASONS = ['rider', 'rider_late', 'no_vehicle', 'dispatch'] as const;
 
-function whyCancelled(t: TFunction, { cancelledBy, cancelReason }: Trip): string {
+function whyCancelled(t: TFunction, { cancelledBy, cancelReason, paymentState }: Trip): string {
+  // Lateness is worth a mention only where it explains a charge.
+  if (cancelReason === 'rider_late' && NEVER_CHARGED.includes(paymentState))
+    return t('trips.ended.rider');
   const known = KNOWN_REASONS.find((reason) => reason === cancelReason);
   if (known) return t(`trips.ended.${known}`);
   if (cancelReason) return t('trips.ended.dispatchBecause', { reason: cancelReason });

@@ -32,7 +32,10 @@ function useFigures(trip: Trip, now: number): Figure[] {
   };
 
   if (phase === 'here') {
-    return [{ caption: t('trips.status.waitsUntil'), text: format.time(waitsUntil(trip)) }];
+    return [
+      { caption: t('trips.status.waitsUntil'), text: format.time(waitsUntil(trip)) },
+      { caption: t('map.pickup'), text: format.stopName(trip.pickupStop) },
+    ];
   }
   if (phase === 'onboard') {
     const arrival = { caption: t('trips.status.arrival'), text: format.time(trip.etaDropoff) };

@@ -125,7 +125,7 @@ export const trips = {
     question: 'How was your ride?',
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',
-    meanings: { 1: 'Very bad', 2: 'Bad', 3: 'Okay', 4: 'Good', 5: 'Great' },
+    meanings: { awful: 'Very bad', bad: 'Bad', okay: 'Okay', good: 'Good', great: 'Great' },
     choose: 'Choose a star',
     chooseFirst: 'Choose 1 to 5 stars first.',
     comment: 'Comment (optional)',

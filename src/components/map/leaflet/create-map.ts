@@ -5,6 +5,8 @@ import type { AddMarker } from './map-context';
 
 type Behaviour = { isEmbedded: boolean; isStill: boolean };
 
+const FAR_ZOOM = 12.5;
+
 export function createMap(container: HTMLElement, { isEmbedded, isStill }: Behaviour): Map {
   const map = new Map(container, {
     zoomControl: false,
@@ -21,6 +23,7 @@ export function createMap(container: HTMLElement, { isEmbedded, isStill }: Behav
     fadeAnimation: false,
   });
   map.on('zoomstart viewprereset', () => container.classList.remove('map-settled'));
+  map.on('zoomend', () => container.classList.toggle('map-far', map.getZoom() < FAR_ZOOM));
   map.on('moveend', () =>
     // Two frames, so that the markers' new places are painted before they may slide again.
     requestAnimationFrame(() =>

@@ -1,5 +1,5 @@
 import type { Stop, Streets } from '@rideshare/rules';
-import { DomUtil, type Map, Marker } from 'leaflet';
+import { DomUtil, type Map } from 'leaflet';
 
 import type { MapPalette } from '../palette';
 import {
@@ -24,7 +24,6 @@ export type Scene = {
 export type Details = { stopAt: (pixel: Pixel) => Stop | null; remove: () => void };
 
 const STOP_RADIUS = 4;
-const PIN_RADIUS = 22;
 const REDRAW_ON = 'moveend resize layeradd';
 
 function viewportOf(map: Map): Viewport {
@@ -38,14 +37,19 @@ function viewportOf(map: Map): Viewport {
   };
 }
 
-function pinsOn(map: Map): Patch[] {
-  const pins: Patch[] = [];
-  map.eachLayer((layer) => {
-    if (!(layer instanceof Marker)) return;
-    const { x, y } = map.latLngToContainerPoint(layer.getLatLng());
-    pins.push({ x, y, radius: PIN_RADIUS });
+/** The pins and buttons that lie over the map, where a name would be hidden. */
+function obstaclesOver(map: Map): Patch[] {
+  const container = map.getContainer();
+  const origin = container.getBoundingClientRect();
+  const covers = container.parentElement?.querySelectorAll('[role=img], [role=button]') ?? [];
+  return [...covers].map((cover) => {
+    const { x, y, width, height } = cover.getBoundingClientRect();
+    return {
+      x: x + width / 2 - origin.x,
+      y: y + height / 2 - origin.y,
+      radius: Math.max(width, height) / 2,
+    };
   });
-  return pins;
 }
 
 /** A signed bus stop is a filled square and a virtual one a hollow dot. */
@@ -102,7 +106,7 @@ export function addDetails(map: Map, scene: Scene): Details {
       widthOf: (text: string) => pen.measureText(text).width,
     };
     const names = scene.streets
-      ? placeStreetNames(scene.streets, view, lettering, pinsOn(map))
+      ? placeStreetNames(scene.streets, view, lettering, obstaclesOver(map))
       : [];
     placed = stopsInView(scene.stops, view);
     for (const stop of placed) drawStop(pen, stop, scene.palette);

@@ -35,20 +35,21 @@ export function streetLayer(map: Map, streets: Streets, palette: MapPalette): La
 }
 
 /** The zone's edge, and a veil over everything outside it, holes included. */
-export function zoneLayer(zone: ZonePolygon, palette: MapPalette): LayerGroup {
+export function zoneLayer(zone: ZonePolygon, palette: MapPalette, isFaint: boolean): LayerGroup {
   const rings = outlineOf(zone).parts.flatMap((part) => part.map((ring) => ring.map(toLatLng)));
   return layerGroup([
     polygon([WORLD, ...rings], {
       stroke: false,
-      fillColor: palette.land,
-      fillOpacity: 0.6,
+      fillColor: palette.outside,
+      fillOpacity: 0.75,
       interactive: false,
     }),
     polygon(rings, {
       className: 'map-zone',
       color: palette.zone,
       weight: 2,
-      fillOpacity: 0.06,
+      opacity: isFaint ? 0.25 : 1,
+      fill: false,
       interactive: false,
     }),
   ]);

@@ -9,9 +9,9 @@ export type Patch = Pixel & { radius: number };
 type Lettering = { height: number; widthOf: (text: string) => number };
 
 const MAX_LABELS = 24;
-const MINOR_NAMES_METRES_PER_PIXEL = 6;
+const MINOR_NAMES_METRES_PER_PIXEL = 8;
 /** How nearly straight a stretch of street must be to carry straight text. */
-const STRAIGHTNESS = 0.985;
+const STRAIGHTNESS = 0.98;
 
 function isOnScreen({ x, y }: Pixel, view: Viewport, margin: number): boolean {
   return x > margin && y > margin && x < view.width - margin && y < view.height - margin;

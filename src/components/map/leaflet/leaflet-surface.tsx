@@ -27,7 +27,7 @@ function show(map: Map, layer: Layer): () => void {
 }
 
 function Layers({ map, ...props }: MapSurfaceProps & { map: Map }): ReactElement {
-  const { polygon, stops, walks, onPick, children } = props;
+  const { polygon, isZoneFaint, stops, walks, onPick, children } = props;
   const streets = useStreets().data;
   const palette = useMapPalette();
   const { textScale } = useLayout();
@@ -39,7 +39,10 @@ function Layers({ map, ...props }: MapSurfaceProps & { map: Map }): ReactElement
     () => streets && show(map, streetLayer(map, streets, palette)),
     [map, streets, palette],
   );
-  useEffect(() => show(map, zoneLayer(polygon, palette)), [map, polygon, palette]);
+  useEffect(
+    () => show(map, zoneLayer(polygon, palette, isZoneFaint)),
+    [map, polygon, palette, isZoneFaint],
+  );
   useEffect(() => show(map, walkLayer(walks, palette)), [map, walks, palette]);
 
   useEffect(() => {
