@@ -12,13 +12,14 @@ import { useHasSession } from './use-session';
 function useFleet<Part>(
   isVisible: boolean,
   select: (fleet: Vehicle[]) => Part,
+  onlyId?: string,
 ): UseQueryResult<Part> {
   const isInForeground = useIsInForeground();
   const hasSession = useHasSession();
   const isSocketUp = useIsSocketUp();
   const isWatching = isVisible && isInForeground && hasSession;
 
-  useEffect(() => (isWatching ? watchVehicles() : undefined), [isWatching]);
+  useEffect(() => (isWatching ? watchVehicles(onlyId) : undefined), [isWatching, onlyId]);
 
   return useQuery({
     queryKey: vehiclesKey,
@@ -40,5 +41,5 @@ export function useVehicles(isVisible: boolean): UseQueryResult<Vehicle[]> {
 /** Renders the caller again only when this one van has reported. */
 export function useVehicle(id: string | null, isVisible: boolean): Vehicle | undefined {
   const select = (fleet: Vehicle[]): Vehicle | null => fleet.find((van) => van.id === id) ?? null;
-  return useFleet(isVisible && id !== null, select).data ?? undefined;
+  return useFleet(isVisible && id !== null, select, id ?? undefined).data ?? undefined;
 }

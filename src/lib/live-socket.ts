@@ -5,7 +5,7 @@ import { useConnectionStore } from './connection-store';
 import { env } from './env';
 import { useSessionStore } from './session-store';
 
-let vehicleWatchers = 0;
+const watchers = new Set<{ vehicleId: string | undefined }>();
 
 /** WebSocket only: long polling would need sticky sessions, and the app has its own polling. */
 export const liveSocket: Socket<ServerEvents, ClientEvents> = io(env.apiUrl, {
@@ -14,18 +14,26 @@ export const liveSocket: Socket<ServerEvents, ClientEvents> = io(env.apiUrl, {
   auth: (send) => send({ token: useSessionStore.getState().token, watchVehicles: false }),
 });
 
+/** Following a trip needs one van, which is a fraction of the data of the whole fleet. */
+function askForPositions(): void {
+  if (!liveSocket.connected) return;
+  const ids = [...new Set([...watchers].map(({ vehicleId }) => vehicleId))];
+  liveSocket.emit('vehicle:watch', ids.length > 0, ids.length === 1 ? ids[0] : undefined);
+}
+
 liveSocket.on('connect', () => {
-  if (vehicleWatchers > 0) liveSocket.emit('vehicle:watch', true);
+  askForPositions();
   useConnectionStore.setState({ isSocketUp: true });
 });
 liveSocket.on('disconnect', () => useConnectionStore.setState({ isSocketUp: false }));
 
 /** Positions flow for as long as anyone watches. Answers the way to stop. */
-export function watchVehicles(): () => void {
-  vehicleWatchers += 1;
-  if (vehicleWatchers === 1 && liveSocket.connected) liveSocket.emit('vehicle:watch', true);
+export function watchVehicles(vehicleId?: string): () => void {
+  const watcher = { vehicleId };
+  watchers.add(watcher);
+  askForPositions();
   return () => {
-    vehicleWatchers -= 1;
-    if (vehicleWatchers === 0 && liveSocket.connected) liveSocket.emit('vehicle:watch', false);
+    watchers.delete(watcher);
+    askForPositions();
   };
 }

@@ -27,6 +27,7 @@ export type Hub = Live & {
 
 export const ROOMS = {
   vehicles: 'vehicles',
+  vehicle: (id: string): string => `vehicle:${id}`,
   rider: (id: string): string => `rider:${id}`,
   session: (id: string): string => `session:${id}`,
 };
@@ -56,7 +57,9 @@ export async function openHub(clock: Clock, log: Logger, pool: pg.Pool | null): 
     tick() {
       if (hasMissedPositions) io.serverSideEmit('positions:wanted');
       hasMissedPositions = false;
-      io.local.to(ROOMS.vehicles).emit('vehicle:position', hub.fleetPositions());
+      const fleet = hub.fleetPositions();
+      io.local.to(ROOMS.vehicles).emit('vehicle:position', fleet);
+      for (const van of fleet) io.local.to(ROOMS.vehicle(van.id)).emit('vehicle:position', [van]);
     },
     async close() {
       await io.sockets.adapter.close();

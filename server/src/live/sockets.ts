@@ -34,11 +34,17 @@ export function acceptSockets(app: App, context: Context, hub: Hub): void {
   });
 
   io.on('connection', (socket) => {
-    function watch(isWatching: boolean): void {
-      if (!isWatching) return void socket.leave(ROOMS.vehicles);
-      if (socket.rooms.has(ROOMS.vehicles)) return;
-      void socket.join(ROOMS.vehicles);
-      socket.emit('vehicle:position', hub.fleetPositions());
+    let watched: string | null = null;
+    function watch(isWatching: boolean, onlyVehicleId?: string): void {
+      const onlyId = typeof onlyVehicleId === 'string' ? onlyVehicleId : null;
+      const room = onlyId === null ? ROOMS.vehicles : ROOMS.vehicle(onlyId);
+      if (isWatching && watched === room) return;
+      if (watched) void socket.leave(watched);
+      watched = isWatching ? room : null;
+      if (!isWatching) return;
+      void socket.join(room);
+      const wanted = hub.fleetPositions().filter(({ id }) => onlyId === null || id === onlyId);
+      socket.emit('vehicle:position', wanted);
     }
     void socket.join([ROOMS.rider(socket.data.riderId), ROOMS.session(socket.data.sessionId)]);
     socket.on('vehicle:watch', watch);

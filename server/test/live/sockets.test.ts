@@ -78,6 +78,17 @@ test('positions flow only while a socket watches', async () => {
   expect(socket.heard('vehicle:position')).toHaveLength(count);
 });
 
+test('a socket that names one vehicle hears only that one', async () => {
+  const socket = await connect(rider, { watchVehicles: false });
+  socket.emit('vehicle:watch', true, 'van-2');
+  await expect.poll(() => socket.heard('vehicle:position').length).toBeGreaterThan(0);
+  backend.hub.tick();
+  await drain(socket);
+  const heard = socket.heard('vehicle:position').flat();
+  expect(heard.length).toBeGreaterThan(1);
+  expect(new Set(heard.map(({ id }) => id))).toEqual(new Set(['van-2']));
+});
+
 test('a trip and its notices reach its own rider only', async () => {
   const [own, other] = [await connect(rider), await connect(await backend.addRider())];
   const trip = await rider.book();

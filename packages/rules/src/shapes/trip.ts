@@ -95,5 +95,5 @@ export type ServerEvents = {
 
 export type ClientEvents = {
   /** Positions flow from connection, unless the handshake's `auth.watchVehicles` is false. */
-  'vehicle:watch': (isWatching: boolean) => void;
+  'vehicle:watch': (isWatching: boolean, onlyVehicleId?: string) => void;
 };
