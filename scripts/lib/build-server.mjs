@@ -22,8 +22,6 @@ export async function buildServer(outDir) {
     // PGlite loads its WebAssembly from beside its own files.
     external: ['@electric-sql/pglite'],
     banner: { js: BANNER },
-    // Logs name an error by its class.
-    keepNames: true,
     metafile: true,
   });
   writeFileSync(join(outDir, 'package.json'), '{ "type": "module" }\n');
