@@ -1,40 +1,58 @@
 import { HOUR, MINUTE } from '@rideshare/rules';
 
 import type { Insertion, Opening } from './insertion';
+import type { Visit } from './types';
 import { hasRamp } from './vehicles';
 
-/** Costs are in milliseconds of the new rider's waiting; these say what else is worth as much. */
-export const WEIGHTS = {
-  riding: 0.4,
-  driving: 0.4,
-  othersWaiting: 1,
-  othersRiding: 0.3,
-  ramp: 6 * MINUTE,
-};
+// Costs are in milliseconds of a rider's wait. The weights were tuned on the simulated day.
+const RIDING = 0.5;
+const DRIVING = 0.2;
+const OTHERS_WAITING = 1.2;
+const OTHERS_RIDING = 0.4;
+/** Riders who need a ramp have fewer vehicles to choose from, so their wait counts for more. */
+const RAMP_RIDER_WAITING = 2;
+/** For taking up a vehicle with a ramp without needing one: once, and for the time it is kept. */
+const RAMP_TAKEN = 5 * MINUTE;
+const RAMP_DRIVING = 0.3;
 /** Enough that any vehicle on the road is preferred to one that may not be. */
 const SILENT_VEHICLE = HOUR;
 /** Further ahead than this, a vehicle's silence says nothing about its next shift. */
 const SILENCE_MATTERS_WITHIN = 2 * HOUR;
 
-/** The part of the cost that is known before a drop-off has been placed. */
-function pickupCost({ timeline, pickup }: Opening, wanted: number): number {
-  const takesRampVehicle = hasRamp(timeline.run.vehicle) && !pickup.visit.ride.needsRamp;
-  const isDoubtful = !timeline.isReporting && wanted - timeline.now < SILENCE_MATTERS_WITHIN;
-  const wait = pickup.start - wanted;
-  return wait + (takesRampVehicle ? WEIGHTS.ramp : 0) + (isDoubtful ? SILENT_VEHICLE : 0);
+function waitWeight({ ride }: Visit): number {
+  return ride.needsRamp ? RAMP_RIDER_WAITING : 1;
 }
 
-/** A guess at the cost, for trying the most promising openings first. */
-export function estimateCost(opening: Opening, wanted: number): number {
-  return pickupCost(opening, wanted) + WEIGHTS.driving * opening.pickup.drive;
-}
-
-export function costOf(insertion: Insertion, wanted: number): number {
+function pickupCost({ timeline, pickup }: Opening, addedDriving: number): number {
+  const { ride } = pickup.visit;
+  const takesRamp = hasRamp(timeline.run.vehicle) && !ride.needsRamp;
+  const isDoubtful =
+    !timeline.isReporting && ride.windowStart - timeline.now < SILENCE_MATTERS_WITHIN;
   return (
-    pickupCost(insertion, wanted) +
-    WEIGHTS.riding * (insertion.dropoff.start - insertion.pickup.start) +
-    WEIGHTS.driving * insertion.addedDriving +
-    WEIGHTS.othersWaiting * insertion.pickupDelays +
-    WEIGHTS.othersRiding * insertion.dropoffDelays
+    waitWeight(pickup.visit) * (pickup.start - timeline.now) +
+    DRIVING * addedDriving +
+    (takesRamp ? RAMP_TAKEN + RAMP_DRIVING * addedDriving : 0) +
+    (isDoubtful ? SILENT_VEHICLE : 0)
   );
+}
+
+/** A guess from the pickup alone, for trying the most promising openings first. */
+export function estimateCost(opening: Opening): number {
+  return pickupCost(opening, opening.pickup.drive);
+}
+
+/** Only differences between costs mean anything. */
+export function costOf(insertion: Insertion): number {
+  const { timeline, index, pickup, dropoff, following } = insertion;
+  let addedDriving = pickup.drive + dropoff.drive;
+  let harmToOthers = 0;
+  following.forEach((step, offset) => {
+    const before = timeline.steps[index + offset] ?? step;
+    const weight =
+      step.visit.kind === 'pickup' ? OTHERS_WAITING * waitWeight(step.visit) : OTHERS_RIDING;
+    addedDriving += step.drive - before.drive;
+    harmToOthers += weight * (step.start - before.start);
+  });
+  const riding = dropoff.start - pickup.start;
+  return pickupCost(insertion, addedDriving) + RIDING * riding + harmToOthers;
 }

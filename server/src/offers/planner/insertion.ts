@@ -11,10 +11,8 @@ export type Insertion = Opening & {
   /** The drop-off goes before the visit that is now at this index. */
   dropoffIndex: number;
   dropoff: Step;
-  addedDriving: number;
-  /** Summed over the other parties. */
-  pickupDelays: number;
-  dropoffDelays: number;
+  /** The other parties' steps from `index` on, as far as the ride affects them. */
+  following: Step[];
 };
 
 /** A promise that is already at risk, or broken, may stay so but not get worse. */
@@ -95,24 +93,7 @@ function finishInsertion(opening: Opening, shared: readonly Step[]): Insertion |
     if (isBackOnTime && step.load.seats === 0) break;
   }
   if (!keepsRideTimes(timeline, index, [pickup, ...shared, dropoff, ...later])) return null;
-
-  let addedDriving = pickup.drive + dropoff.drive;
-  const delays = { pickup: 0, dropoff: 0 };
-  [...shared, ...later].forEach((step, offset) => {
-    const before = steps[index + offset] ?? step;
-    addedDriving += step.drive - before.drive;
-    delays[step.visit.kind] += step.start - before.start;
-  });
-  return {
-    timeline,
-    index,
-    pickup,
-    dropoffIndex,
-    dropoff,
-    addedDriving,
-    pickupDelays: delays.pickup,
-    dropoffDelays: delays.dropoff,
-  };
+  return { timeline, index, pickup, dropoffIndex, dropoff, following: [...shared, ...later] };
 }
 
 /** Every way to drop off a rider who is picked up at this opening. */

@@ -84,8 +84,7 @@ function candidatesFor(quote: Quote, pair: StopPair): Candidate[] {
       dropoffWalkMinutes,
       reasons: [],
     };
-    // A longer walk starts the wait later, which must not make it look shorter.
-    return { offer, cost: cost + wanted.windowStart - quote.fleet.now };
+    return { offer, cost };
   });
 }
 

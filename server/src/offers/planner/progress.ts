@@ -2,7 +2,7 @@ import { metresBetween, MINUTE } from '@rideshare/rules';
 
 import type { Ride, Run, Visit } from './types';
 import { hasRoomFor } from './vehicles';
-import { isAwaited, isReached, loadAfter, outlineOf, placeOf } from './visits';
+import { isAwaited, isReached, loadAfter, loadOnBoard, placeOf } from './visits';
 
 /** An unplanned passenger may be taken along to a pickup that is due within this time. */
 const DUE_SOON = 5 * MINUTE;
@@ -26,7 +26,7 @@ export function withRideChanged(run: Run, ride: Ride): Run {
 
 /** How many of the other visits a party that boards first can sit through. */
 function visitsToShare(others: Run, ride: Ride, dueBy: number): number {
-  let load = loadAfter(outlineOf(others.visits).onBoard, { kind: 'pickup', ride });
+  let load = loadAfter(loadOnBoard(others.visits), { kind: 'pickup', ride });
   const first = others.visits.findIndex((visit) => {
     load = loadAfter(load, visit);
     return (

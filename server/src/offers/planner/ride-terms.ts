@@ -16,7 +16,8 @@ const ASSISTED_NEEDS: readonly AccessibilityNeed[] = [
 ];
 const EXTRA_BOARDING_TIME = 3 * MINUTE;
 
-const DETOUR_SHARE = 0.5;
+/** A shared ride may take this many times the direct drive, plus the allowance. */
+const DETOUR_MULTIPLE = 2;
 const DETOUR_ALLOWANCE = 8 * MINUTE;
 
 /** How long the vehicle stands at each end of the ride. */
@@ -31,5 +32,5 @@ export function boardingTimeFor({ needs, arrangements }: Ask): number {
 }
 
 export function longestRideFor(directDrive: number, boardingTime: number): number {
-  return boardingTime + Math.round(directDrive * (1 + DETOUR_SHARE)) + DETOUR_ALLOWANCE;
+  return boardingTime + directDrive * DETOUR_MULTIPLE + DETOUR_ALLOWANCE;
 }

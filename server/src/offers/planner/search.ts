@@ -1,3 +1,6 @@
+import { HOUR } from '@rideshare/rules';
+import { bisector } from 'd3-array';
+
 import { costOf, estimateCost } from './cost';
 import { type Insertion, insertionsAt, type Opening } from './insertion';
 import {
@@ -14,6 +17,10 @@ import { isAwaited, isReached } from './visits';
 
 /** Bounds the work on a large fleet. Openings are tried in order of promise. */
 const ENOUGH_OPENINGS = 12;
+/** No visit is put off by more than this to make room, so earlier ones need not be looked at. */
+const LONGEST_POSTPONEMENT = HOUR;
+
+const byLeave = bisector((step: Step) => step.leave);
 
 export type Search = {
   /** Its window is the earliest that is wanted. */
@@ -46,7 +53,12 @@ function lastChanceOf({ visit, slowStart }: Step): number {
 function openingsIn(timeline: Timeline, { ride, latest, promise }: Search): Opening[] {
   const { steps, travel, caution } = timeline;
   const openings: Opening[] = [];
-  for (let index = committedSteps(timeline); index <= steps.length; index += 1) {
+  const firstNear = byLeave.left(steps, ride.windowStart - LONGEST_POSTPONEMENT);
+  for (
+    let index = Math.max(committedSteps(timeline), firstNear);
+    index <= steps.length;
+    index += 1
+  ) {
     const from = departureBefore(timeline, index);
     if (from.leave > latest) break;
     const next = steps[index];
@@ -64,11 +76,10 @@ function openingsIn(timeline: Timeline, { ride, latest, promise }: Search): Open
 
 /** The ways in which the vehicles could take a ride, cheapest first. */
 export function findPlacements(timelines: readonly Timeline[], search: Search): Placement[] {
-  const wanted = search.ride.windowStart;
   const candidates = timelines
     .filter(({ run }) => canCarry(run.vehicle, search.ride))
     .flatMap((timeline) => openingsIn(timeline, search))
-    .map((opening) => ({ opening, estimate: estimateCost(opening, wanted) }))
+    .map((opening) => ({ opening, estimate: estimateCost(opening) }))
     .sort((a, b) => a.estimate - b.estimate);
 
   const placements: Placement[] = [];
@@ -76,7 +87,7 @@ export function findPlacements(timelines: readonly Timeline[], search: Search): 
   for (const { opening } of candidates) {
     const insertions = insertionsAt(opening);
     for (const insertion of insertions) {
-      placements.push({ insertion, cost: costOf(insertion, wanted) });
+      placements.push({ insertion, cost: costOf(insertion) });
     }
     if (insertions.length > 0) usable += 1;
     if (usable === ENOUGH_OPENINGS) break;

@@ -40,10 +40,6 @@ function reasonsFor(offer: PlannedOffer, offers: readonly PlannedOffer[]): Offer
   );
 }
 
-function labelled(offers: readonly PlannedOffer[]): PlannedOffer[] {
-  return offers.map((offer) => ({ ...offer, reasons: reasonsFor(offer, offers) }));
-}
-
 /** The cheapest candidate at the nearest stop, and those that trade one thing for another. */
 export function shortlist(candidates: readonly Candidate[]): PlannedOffer[] {
   const [first] = candidates.toSorted(
@@ -66,9 +62,9 @@ export function shortlist(candidates: readonly Candidate[]): PlannedOffer[] {
     if (addsSomething && spoilsNone) offers.push(offer);
     if (offers.length === MOST_OFFERS) break;
   }
-  return labelled(offers).sort(
-    (a, b) => a.ride.windowStart - b.ride.windowStart || a.etaDropoff - b.etaDropoff,
-  );
+  return offers
+    .map((offer) => ({ ...offer, reasons: reasonsFor(offer, offers) }))
+    .sort((a, b) => a.ride.windowStart - b.ride.windowStart || a.etaDropoff - b.etaDropoff);
 }
 
 /** Confirmed step-free stops come first, but a rider may rather chance a much nearer one. */
@@ -80,5 +76,9 @@ export function confirmedFirst(
   const [sure, nearest] = [confirmed.find(isNearest), anyUsable.find(isNearest)];
   if (!sure) return [...anyUsable];
   if (!nearest || !clearlyBeats(nearest, sure, WALKING)) return [...confirmed];
-  return labelled([sure, nearest]);
+  const both = [sure, nearest];
+  return [
+    { ...sure, reasons: ['step_free', ...reasonsFor(sure, both)] },
+    { ...nearest, reasons: reasonsFor(nearest, both) },
+  ];
 }

@@ -1,10 +1,10 @@
 import { ARRIVING_WITHIN, type Point, SECOND } from '@rideshare/rules';
 
 import type { TravelModel } from '../../service/service';
-import { timeToCover, travelTime } from './travel';
+import { travelTime } from './travel';
 import type { Fleet, Ride, Run, Visit } from './types';
 import { isReporting, type Load } from './vehicles';
-import { isAwaited, isReached, loadAfter, outlineOf, placeOf } from './visits';
+import { isAwaited, isReached, loadAfter, loadOnBoard, placeOf } from './visits';
 
 /** How much a plan allows for things going wrong. */
 export type Caution = {
@@ -72,27 +72,51 @@ export function stepTo(from: Departure, visit: Visit, drive: number, caution: Ca
   };
 }
 
+/** A run's steps for a vehicle that starts with all the time in the world. */
+type Schedule = { travel: TravelModel; caution: Caution; onBoard: Load; steps: Step[] };
+
+const schedules = new WeakMap<readonly Visit[], Schedule[]>();
+
+function scheduleOf(visits: readonly Visit[], travel: TravelModel, caution: Caution): Schedule {
+  const known = schedules.get(visits) ?? [];
+  const match = known.find((other) => other.travel === travel && other.caution === caution);
+  if (match) return match;
+  const onBoard = loadOnBoard(visits);
+  let from: Departure = { place: null, leave: 0, slowLeave: 0, load: onBoard };
+  const steps = visits.map((visit) => {
+    const step = stepTo(from, visit, driveTo(travel, from, placeOf(visit)), caution);
+    from = step;
+    return step;
+  });
+  const schedule = { travel, caution, onBoard, steps };
+  schedules.set(visits, [...known, schedule]);
+  return schedule;
+}
+
+function standAt(from: Departure, visit: Visit, { position }: Run, caution: Caution): Step {
+  const step = stepTo(from, visit, 0, caution);
+  // A driver may give up on an absent rider and move on before the pickup leaves the run.
+  return position && position.updatedAt > step.start ? { ...step, place: position } : step;
+}
+
+/**
+ * Where the vehicle is now matters only until it next has time to spare. From there on the cached
+ * schedule holds, so a week of bookings costs a quote next to nothing.
+ */
 export function timelineOf(fleet: Fleet, run: Run, caution: Caution): Timeline {
   const { now, travel } = fleet;
-  const { onBoard, metres } = outlineOf(run.visits);
-  const outset: Departure = { place: run.position, leave: now, slowLeave: now, load: onBoard };
-  const steps: Step[] = [];
-  let from = outset;
-  let isFirstDrive = true;
-  for (const visit of run.visits) {
-    let step: Step;
-    if (isReached(visit)) {
-      step = stepTo(from, visit, 0, caution);
-      // A driver may give up on an absent rider and move on before the pickup leaves the run.
-      if (run.position && run.position.updatedAt > step.start) step.place = run.position;
-    } else {
-      const drive = isFirstDrive
-        ? driveTo(travel, from, placeOf(visit))
-        : timeToCover(travel, metres[steps.length] ?? 0);
-      step = stepTo(from, visit, drive, caution);
-      isFirstDrive = false;
-    }
-    steps.push(step);
+  const schedule = scheduleOf(run.visits, travel, caution);
+  const outset = { place: run.position, leave: now, slowLeave: now, load: schedule.onBoard };
+  const steps = [...schedule.steps];
+  let from: Departure = outset;
+  for (const [index, scheduled] of schedule.steps.entries()) {
+    const { visit } = scheduled;
+    const step: Step = isReached(visit)
+      ? standAt(from, visit, run, caution)
+      : stepTo(from, visit, driveTo(travel, from, placeOf(visit)), caution);
+    steps[index] = step;
+    const isOnSchedule = step.leave === scheduled.leave && step.slowLeave === scheduled.slowLeave;
+    if (isOnSchedule && !isReached(visit)) break;
     from = step;
   }
   return { run, now, travel, caution, isReporting: isReporting(fleet, run), outset, steps };

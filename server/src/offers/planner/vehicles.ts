@@ -1,4 +1,4 @@
-import { type FleetVehicle, isPositionStale, MINUTE, toIso } from '@rideshare/rules';
+import { type FleetVehicle, isPositionStale, MINUTE } from '@rideshare/rules';
 
 import type { Fleet, Ride, Run } from './types';
 
@@ -19,7 +19,7 @@ export function canCarry(vehicle: FleetVehicle, ride: Ride): boolean {
 }
 
 export function isReporting(fleet: Fleet, { position }: Run): boolean {
-  return position !== null && !isPositionStale(toIso(position.updatedAt), fleet.now);
+  return position !== null && !isPositionStale(position.updatedAt, fleet.now);
 }
 
 export function hasDroppedOut(fleet: Fleet, { position }: Run): boolean {

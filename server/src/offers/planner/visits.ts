@@ -1,7 +1,9 @@
-import { metresBetween, type Point } from '@rideshare/rules';
+import type { Point } from '@rideshare/rules';
 
 import type { Visit } from './types';
 import type { Load } from './vehicles';
+
+const EMPTY: Load = { seats: 0, wheelchairSpaces: 0 };
 
 export function placeOf({ kind, ride }: Visit): Point {
   return kind === 'pickup' ? ride.pickup : ride.dropoff;
@@ -25,29 +27,8 @@ export function loadAfter(load: Load, { kind, ride }: Visit): Load {
   };
 }
 
-type Outline = {
-  onBoard: Load;
-  /** The straight line to each visit from the one before; 0 for the first. */
-  metres: number[];
-};
-
-const outlines = new WeakMap<readonly Visit[], Outline>();
-
-/** What a list of visits implies whatever the time and wherever the vehicle is. */
-export function outlineOf(visits: readonly Visit[]): Outline {
-  const known = outlines.get(visits);
-  if (known) return known;
-  const outline = {
-    onBoard: visits
-      .filter(({ ride }) => ride.boardedAt !== null)
-      .reduce<Load>((load, { ride }) => loadAfter(load, { kind: 'pickup', ride }), {
-        seats: 0,
-        wheelchairSpaces: 0,
-      }),
-    metres: visits.map((visit, index) =>
-      metresBetween(placeOf(visits[index - 1] ?? visit), placeOf(visit)),
-    ),
-  };
-  outlines.set(visits, outline);
-  return outline;
+export function loadOnBoard(visits: readonly Visit[]): Load {
+  return visits
+    .filter(({ ride }) => ride.boardedAt !== null)
+    .reduce((load, { ride }) => loadAfter(load, { kind: 'pickup', ride }), EMPTY);
 }

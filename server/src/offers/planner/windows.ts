@@ -16,6 +16,7 @@ export function windowLengthOf(ride: Ride): number {
 }
 
 export function withWindowFrom(ride: Ride, windowStart: number): Ride {
+  if (windowStart === ride.windowStart) return ride;
   return { ...ride, windowStart, windowEnd: windowStart + windowLengthOf(ride) };
 }
 
