@@ -19,24 +19,36 @@ function happenedBeforeEnd(trip: TripRow, at: number): boolean {
   return trip.endedAt !== null && at < trip.endedAt;
 }
 
+/** The timers end a trip for want of a report, so a report that was only late outweighs them. */
+function wasEndedByTimer({ state, cancelReason }: TripRow): boolean {
+  return state === 'no_show' || cancelReason === 'no_vehicle';
+}
+
+/** The arrival of a vehicle that has since been replaced must not lead to a no-show. */
+function isOfEarlierVehicle(trip: TripRow, at: number, { vehicleId }: TripEvent): boolean {
+  const mayBeAnother = vehicleId ? vehicleId !== trip.vehicle.id : trip.isDelayed;
+  return mayBeAnother && at < (trip.dispatchedAt ?? at);
+}
+
 const JUDGES: Record<TripEvent['type'], Judge> = {
   assigned(trip, at) {
     if (trip.dispatchedAt !== null) return {};
     return trip.state === 'booked' ? { state: 'dispatched', dispatchedAt: at } : null;
   },
 
-  arrived(trip, at) {
-    if (trip.arrivedAt !== null) return {};
+  arrived(trip, at, event) {
+    if (trip.arrivedAt !== null || isOfEarlierVehicle(trip, at, event)) return {};
     return isWaiting(trip.state) ? { ...arrival(trip, at), state: 'arriving' } : null;
   },
 
   boarded(trip, at) {
     if (trip.boardedAt !== null) return {};
-    const correctsNoShow = trip.state === 'no_show' && happenedBeforeEnd(trip, at);
-    if (!isWaiting(trip.state) && !correctsNoShow) return null;
+    const correctsEnd = wasEndedByTimer(trip) && happenedBeforeEnd(trip, at);
+    if (!isWaiting(trip.state) && !correctsEnd) return null;
     const dispatchedAt = trip.dispatchedAt ?? at;
     const arrivedAt = trip.arrivedAt ?? at;
-    return { state: 'onboard', dispatchedAt, arrivedAt, boardedAt: at, endedAt: null };
+    const reopened = { endedAt: null, cancelledBy: null, cancelReason: null };
+    return { ...reopened, state: 'onboard', dispatchedAt, arrivedAt, boardedAt: at };
   },
 
   completed(trip, at) {

@@ -55,18 +55,19 @@ export async function listRuns(context: Context): Promise<PlannedRun[]> {
   }));
 }
 
-/** Positions stay out of the database. A batch with an unknown vehicle is refused whole. */
+/** Positions stay out of the database. An unknown vehicle is an error, but silences no other. */
 export function reportPositions(
   { service, clock, live }: Context,
   reports: PositionReport[],
 ): void {
   const known = new Set(service.vehicles.map(({ id }) => id));
-  const stranger = reports.find(({ vehicleId }) => !known.has(vehicleId));
-  if (stranger) throw unknownVehicle(stranger.vehicleId);
+  const heard = reports.filter(({ vehicleId }) => known.has(vehicleId));
   const updatedAt = clock.now();
   live.sharePositions(
-    new Map(reports.map(({ vehicleId, ...place }) => [vehicleId, { ...place, updatedAt }])),
+    new Map(heard.map(({ vehicleId, ...place }) => [vehicleId, { ...place, updatedAt }])),
   );
+  const stranger = reports.find(({ vehicleId }) => !known.has(vehicleId));
+  if (stranger) throw unknownVehicle(stranger.vehicleId);
 }
 
 /** Moves a waiting ride to the vehicle that an event names, unless a later choice stands. */
@@ -75,20 +76,18 @@ function changeOfVehicle(edit: FleetEdit, trip: TripRow, event: TripEvent, at: n
   if (!vehicleId || vehicleId === trip.vehicle.id || type === 'cancelled') return {};
   const vehicle = edit.context.service.vehicles.find(({ id }) => id === vehicleId);
   if (!vehicle) throw unknownVehicle(vehicleId);
-  const isOutdated = type === 'assigned' && at < (trip.dispatchedAt ?? at);
+  const isOutdated =
+    at < (trip.arrivedAt ?? at) || (type !== 'boarded' && at < (trip.dispatchedAt ?? at));
   if (!isWaiting(trip.state) || isOutdated) return {};
-  if (trip.arrivedAt !== null) {
-    if (at < trip.arrivedAt) return {};
-    throw new ApiError({ code: 'invalid_state', message: 'Another vehicle has already arrived.' });
-  }
-
   const moved = moveRide(edit.fleet, trip.id, vehicleId);
   if (!moved) {
     const message = 'That vehicle lacks the seats, the ramp or the wheelchair space.';
     throw new ApiError({ code: 'no_vehicle', message });
   }
   replaceRuns(edit, moved);
-  return { vehicle, state: 'dispatched', dispatchedAt: at };
+  // The vehicle that came cannot take the rider, who is now waiting on the operator again.
+  const replaced = trip.arrivedAt === null ? {} : { arrivedAt: null, isDelayed: true };
+  return { ...replaced, vehicle, state: 'dispatched', dispatchedAt: at };
 }
 
 export function recordTripEvent(
@@ -96,15 +95,17 @@ export function recordTripEvent(
   tripId: string,
   event: TripEvent,
 ): Promise<TripProgress> {
-  const at = Math.min(event.at ? Date.parse(event.at) : Infinity, context.clock.now());
+  const receivedAt = context.clock.now();
   return editFleet(context, async (edit) => {
     const trip = await readTrip(edit.tx, eq(trips.id, tripId));
-    const change = judgeEvent(trip, event, at);
+    const reportedAt = event.at ? Date.parse(event.at) : receivedAt;
+    const at = Math.min(Math.max(reportedAt, trip.createdAt), receivedAt);
+    const moved = changeOfVehicle(edit, trip, event, at);
+    const change = judgeEvent({ ...trip, ...moved }, event, at);
     if (!change) {
       const message = `A trip that is ${trip.state} cannot be ${event.type}.`;
       throw new ApiError({ code: 'invalid_state', message });
     }
-    const moved = changeOfVehicle(edit, trip, event, at);
     const { id, state, vehicle } = await changeTrip(edit, trip, { ...moved, ...change });
     return { id, state, vehicleId: vehicle.id };
   });

@@ -24,9 +24,9 @@ export type PositionReport = z.infer<typeof positionReportShape>;
 
 export const tripEventShape = z.object({
   type: z.enum(['assigned', 'arrived', 'boarded', 'completed', 'cancelled']),
-  at: instantShape.optional().describe('When it happened. Now, if omitted or in the future'),
-  vehicleId: idShape.optional().describe('The planned vehicle, if omitted'),
-  reason: textShape(200).optional().describe('Why it was cancelled. The rider sees this'),
+  at: instantShape.nullish().describe('When it happened. Now, if omitted or in the future'),
+  vehicleId: idShape.nullish().describe('The planned vehicle, if omitted'),
+  reason: textShape(200).nullish().describe('Why it was cancelled. The rider sees this'),
 });
 export type TripEvent = z.infer<typeof tripEventShape>;
 

@@ -22,13 +22,14 @@ function noticesFor(before: TripRow, after: TripRow): [NoticeType, string][] {
   const became = (test: (trip: TripRow) => boolean): boolean => test(after) && !test(before);
   const withVehicle = `${after.id} ${after.vehicle.id}`;
   const isReassigned = before.dispatchedAt !== null && before.vehicle.id !== after.vehicle.id;
+  const isHere = after.state === 'arriving' && after.arrivedAt !== null;
   const rules: [boolean, NoticeType, string][] = [
     [before.remindAt !== null && after.remindAt === null, 'reminder', after.id],
     [became((trip) => trip.isDelayed), 'delayed', after.id],
     [before.state === 'booked' && after.state === 'dispatched', 'dispatched', after.id],
     [isReassigned, 'reassigned', `${after.id} ${after.version}`],
     [became((trip) => trip.state === 'arriving' && !trip.arrivedAt), 'arriving', withVehicle],
-    [became((trip) => trip.state === 'arriving' && Boolean(trip.arrivedAt)), 'arrived', after.id],
+    [isHere && (isReassigned || before.arrivedAt === null), 'arrived', withVehicle],
     [became((trip) => trip.state === 'cancelled'), 'cancelled', after.id],
   ];
   return rules.filter(([applies]) => applies).map(([, type, occasion]) => [type, occasion]);
@@ -39,7 +40,7 @@ function runAfter(run: Run, before: TripRow, after: TripRow): Run {
   if (after.boardedAt !== null && before.boardedAt === null) {
     return withBoarding(run, after.ride, after.boardedAt);
   }
-  if (after.arrivedAt !== null && before.arrivedAt === null) {
+  if (after.arrivedAt !== null) {
     return withArrival(run, after.id, after.arrivedAt);
   }
   return run;

@@ -3,7 +3,9 @@ import { z } from 'zod';
 export const idShape = z.string().regex(/^[^\p{Control}\p{Surrogate}]{1,200}$/u, 'Expected an id');
 export const instantShape = z.iso.datetime({ offset: true });
 /** A calendar date, `YYYY-MM-DD`, in the zone's timezone. */
-export const dateShape = z.iso.date();
+export const dateShape = z.iso
+  .date()
+  .refine((date) => !date.startsWith('0000'), 'There is no year 0');
 export const centsShape = z.int().min(0);
 export const latShape = z.number().min(-90).max(90);
 export const lonShape = z.number().min(-180).max(180);
