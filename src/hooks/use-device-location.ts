@@ -1,5 +1,6 @@
 import type { Point } from '@rideshare/rules';
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   locate,
@@ -21,7 +22,7 @@ type DeviceLocation = {
 
 /** Never asks by itself. `isWatching` follows the rider while the app is in front. */
 export function useDeviceLocation({ isWatching = false } = {}): DeviceLocation {
-  const location = useLocationStore();
+  const location = useLocationStore(useShallow((state) => state));
   const isInForeground = useIsInForeground();
   const shouldWatch = isWatching && isInForeground && location.status === 'granted';
 

@@ -1,5 +1,6 @@
 import { MINUTE } from '@rideshare/rules';
 import { useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 
 import { createFormat, type Format } from '@/lib/format';
 import { zoneKey } from '@/lib/query-keys';
@@ -8,16 +9,21 @@ import { fetchZone } from '@/lib/zone-api';
 
 import { useNow } from './use-now';
 
+export const FormatContext = createContext(createFormat());
+
 /** Formats in the rider's language, the zone's timezone and the server's time. */
 export function useFormat(): Format {
+  return use(FormatContext);
+}
+
+/** The context's value. It is made once for the app, since it holds a query and a timer. */
+export function useCurrentFormat(): Format {
   const language = useSettings((settings) => settings.language);
   const { data: timezone } = useQuery({
     queryKey: zoneKey,
     queryFn: fetchZone,
     select: (zone) => zone.timezone,
     staleTime: Infinity,
-    // The message that the zone failed to load is formatted too, and must not load it again.
-    retryOnMount: false,
   });
   // "Today" ends at midnight, also on a screen that stays open.
   const now = useNow(MINUTE);

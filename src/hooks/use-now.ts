@@ -1,3 +1,4 @@
+import { SECOND } from '@rideshare/rules';
 import { useEffect, useState } from 'react';
 
 import { serverNow, useServerClockStore } from '@/lib/server-clock';
@@ -12,7 +13,11 @@ export function useNow(interval: number): number {
   useEffect(() => {
     if (!isInForeground) return;
     const tick = (): void => setNow(serverNow());
-    const catchUp = setTimeout(tick);
+    // After time in the background. Just after mounting it would only draw everything twice.
+    const catchUp = setTimeout(() => {
+      const time = serverNow();
+      setNow((shown) => (Math.abs(time - shown) < SECOND ? shown : time));
+    });
     const timer = setInterval(tick, interval);
     const unsubscribe = useServerClockStore.subscribe(tick);
     return () => {

@@ -42,7 +42,7 @@ export function useTripRequest(zone: ServiceZone, rider: Rider): TripRequestForm
   const isRepeat = useDraftStore((state) => state.isRepeat);
   const { point, isLocating } = useDeviceLocation();
   const { endAtPoint } = useEndNames();
-  const activeModes = (useUpcomingTrips().data ?? []).map(({ mode }) => mode);
+  const upcoming = useUpcomingTrips().data;
   const cards = useCards().data;
   const now = useNow(15 * SECOND);
   const navigation = useNavigation();
@@ -52,6 +52,7 @@ export function useTripRequest(zone: ServiceZone, rider: Rider): TripRequestForm
   const here =
     !stored.origin && point && isInsideZone(point, zone.polygon) ? endAtPoint(point) : null;
   const draft = { ...stored, origin: stored.origin ?? here };
+  const activeModes = (upcoming ?? []).map(({ mode }) => mode);
   const check = (values: Draft): DraftReview =>
     reviewDraft(values, { zone, rider, activeModes, now });
   const review = check(draft);
@@ -62,8 +63,9 @@ export function useTripRequest(zone: ServiceZone, rider: Rider): TripRequestForm
     enableReinitialize: true,
     validate: (values) => {
       const { ends, when, limit } = check(values).problems;
-      const problem = ends ?? when ?? limit;
-      return problem ? { [ends ? 'destination' : 'time']: problem.code } : {};
+      if (ends) return { destination: ends.code };
+      const problem = when ?? limit;
+      return problem ? { time: problem.code } : {};
     },
     onSubmit: async (values) => {
       const lacksCard = fare.totalCents > 0 && cards?.every((card) => card.isExpired);

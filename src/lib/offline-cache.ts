@@ -39,7 +39,7 @@ export function startOfflineCache(riderId: string): () => void {
     // react-query keeps the same object for an unchanged answer, so a poll writes nothing.
     if (data === undefined || data === saved.get(query) || !isCurrent()) return;
     saved.set(query, data);
-    void writeAnswer(riderId, { query, json: JSON.stringify(data) });
+    void writeAnswer(riderId, query, data);
   };
 
   void readAnswers(riderId).then((answers) => {

@@ -45,9 +45,15 @@ export async function readAnswers(riderId: string): Promise<SavedAnswer[]> {
   return answers ?? [];
 }
 
-export async function writeAnswer(riderId: string, { query, json }: SavedAnswer): Promise<void> {
+/** Serialises only once the database is open, so that a large zone does not hold up the start. */
+export async function writeAnswer(riderId: string, query: string, data: unknown): Promise<void> {
   await inTurn((database) =>
-    database.runAsync('INSERT OR REPLACE INTO answers VALUES (?, ?, ?)', query, riderId, json),
+    database.runAsync(
+      'INSERT OR REPLACE INTO answers VALUES (?, ?, ?)',
+      query,
+      riderId,
+      JSON.stringify(data),
+    ),
   );
 }
 

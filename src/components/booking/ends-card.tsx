@@ -14,7 +14,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { placeHref } from '@/hooks/use-start-trip';
 import type { TripRequestForm } from '@/hooks/use-trip-request';
 import { announce } from '@/lib/announce';
-import { editDraft, type EndName } from '@/lib/draft-store';
+import { type Draft, editDraft, type EndName } from '@/lib/draft-store';
 
 export function EndsCard({ form }: { form: TripRequestForm }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function EndsCard({ form }: { form: TripRequestForm }): ReactElement {
   const { isCramped } = useLayout();
   const { draft, isOriginHere, isLocating } = form;
 
-  const name = (end: EndName, place = draft[end]): string =>
+  const name = (end: EndName, place: Draft[EndName]): string =>
     place ? nameOf(place) : t(`booking.request.choose.${end}`);
   const sentence = (end: EndName, place: string): string =>
     t('booking.request.end', { end: t(`booking.request.${end}`), place });
@@ -37,7 +37,7 @@ export function EndsCard({ form }: { form: TripRequestForm }): ReactElement {
 
   const row = (end: EndName): ReactElement => {
     const isOrigin = end === 'origin';
-    const place = isOrigin && isLocating ? t('booking.place.locating') : name(end);
+    const place = isOrigin && isLocating ? t('booking.place.locating') : name(end, draft[end]);
     const isHere = isOrigin && isOriginHere;
     return (
       <Tappable

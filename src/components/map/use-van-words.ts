@@ -6,11 +6,13 @@ import { useFormat } from '@/hooks/use-format';
 /** Something shown in short, and said in full. */
 export type Words = { text: string; spoken: string };
 
+type VanLook = Pick<FleetVehicle, 'colour' | 'plate'>;
+
 type VanWords = {
   /** "White van" */
-  describe: (van: FleetVehicle) => string;
+  describe: (van: VanLook) => string;
   /** "White van, plate R D E 2 1 4", for screen readers. */
-  identify: (van: FleetVehicle) => string;
+  identify: (van: VanLook) => string;
   /** Null while the position is fresh. */
   lastSeen: (updatedAt: string, now: number) => Words | null;
 };
@@ -18,7 +20,7 @@ type VanWords = {
 export function useVanWords(): VanWords {
   const { t } = useTranslation();
   const format = useFormat();
-  const describe = (van: FleetVehicle): string => {
+  const describe = (van: VanLook): string => {
     const words = t('map.van', { colour: format.colour(van.colour) });
     return words.charAt(0).toUpperCase() + words.slice(1);
   };

@@ -1,4 +1,4 @@
-import { POSITION_INTERVAL, type Vehicle } from '@rideshare/rules';
+import { type Point, POSITION_INTERVAL, type Vehicle } from '@rideshare/rules';
 import { useIsFocused } from 'expo-router';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { memo, type ReactElement } from 'react';
@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/use-now';
 import { useVehicles } from '@/hooks/use-vehicles';
 
 import { MapPin } from './map-pin';
-import { useVanWords } from './use-van-words';
+import { useVanWords, type Words } from './use-van-words';
 
 /** Vans look the same in every theme, as they do on the street. */
 const { card: WHITE, accent: GOLD, hero: NAVY, edge: GREY, line: PALE_GREY } = themes.light;
@@ -32,17 +32,26 @@ const VanDisc = memo(function VanDisc({ isStale }: { isStale: boolean }): ReactE
   );
 });
 
-type VanPinProps = { van: Vehicle; label: string; lastSeen?: string };
+type VanPinProps = Point & Pick<Vehicle, 'colour' | 'plate'> & { lastSeen: Words | null };
 
-const VanPin = memo(function VanPin({ van, label, lastSeen }: VanPinProps): ReactElement {
+/** Takes plain values, so that a van that stands still is skipped and one that moves keeps its name. */
+const VanPin = memo(function VanPin({
+  lat,
+  lon,
+  colour,
+  plate,
+  lastSeen,
+}: VanPinProps): ReactElement {
+  const name = useVanWords().identify({ colour, plate });
+  const label = lastSeen ? `${name}. ${lastSeen.spoken}` : name;
   return (
-    <MapPin point={van} label={label} layer={lastSeen ? 1 : 3} isMoving>
+    <MapPin point={{ lat, lon }} label={label} layer={lastSeen ? 1 : 3} isMoving>
       {/* Padded above as much as the tag takes below, so that the disc stays on the position. */}
       <View aria-hidden className={`items-center gap-1 ${lastSeen ? 'pt-7' : 'p-1.5'}`}>
         <VanDisc isStale={Boolean(lastSeen)} />
         {lastSeen ? (
           <Surface fill="secondary" className="rounded-xl border border-edge px-2">
-            <Text variant="label">{lastSeen}</Text>
+            <Text variant="label">{lastSeen.text}</Text>
           </Surface>
         ) : null}
       </View>
@@ -53,11 +62,9 @@ const VanPin = memo(function VanPin({ van, label, lastSeen }: VanPinProps): Reac
 export function VanPins({ vans }: { vans: Vehicle[] }): ReactElement[] {
   const now = useNow(POSITION_INTERVAL);
   const words = useVanWords();
-  return vans.map((van) => {
-    const lastSeen = words.lastSeen(van.updatedAt, now);
-    const label = [words.identify(van), lastSeen?.spoken].filter(Boolean).join('. ');
-    return <VanPin key={van.id} van={van} label={label} lastSeen={lastSeen?.text} />;
-  });
+  return vans.map(({ id, lat, lon, colour, plate, updatedAt }) => (
+    <VanPin key={id} {...{ lat, lon, colour, plate }} lastSeen={words.lastSeen(updatedAt, now)} />
+  ));
 }
 
 /** The only part of a map that a position tick renders again. */

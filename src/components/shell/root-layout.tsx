@@ -12,6 +12,7 @@ import { restoreSettings } from '@/lib/settings-store';
 import { AppFrame } from './app-frame';
 import { AppStack } from './app-stack';
 import { ConnectionAnnouncer } from './connection-announcer';
+import { FormatScope } from './format-scope';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -34,7 +35,9 @@ export function RootLayout(): ReactElement {
     <QueryClientProvider client={queryClient}>
       {isReady ? <AppServices /> : null}
       <ConnectionAnnouncer />
-      <AppFrame>{isReady ? <AppStack /> : null}</AppFrame>
+      <FormatScope>
+        <AppFrame>{isReady ? <AppStack /> : null}</AppFrame>
+      </FormatScope>
     </QueryClientProvider>
   );
 }

@@ -42,7 +42,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
-  size = variant === 'quiet' ? 'small' : 'large',
+  size,
   icon,
   spokenLabel,
   isLoading = false,
@@ -54,6 +54,7 @@ export function Button({
   const reasonId = useId();
   const { isCramped } = useLayout();
   const isOff = isDisabled || Boolean(disabledReason);
+  const isLarge = size ? size === 'large' : variant !== 'quiet';
   const look: Look = LOOKS[variant];
   const fill = isOff && look.fill ? 'surface' : look.fill;
   const tone = isOff ? 'muted' : look.tone;
@@ -80,11 +81,11 @@ export function Button({
         fill={fill}
         isDisabled={isOff}
         aria-busy={isLoading}
-        className={`flex-row items-center justify-center gap-2 rounded-[32px] border py-2 ${size === 'large' ? 'min-h-16 px-5' : 'px-4'} ${fill ? border : 'border-transparent'}`}
+        className={`flex-row items-center justify-center gap-2 rounded-[32px] border py-2 ${isLarge ? 'min-h-16 px-5' : 'px-4'} ${fill ? border : 'border-transparent'}`}
         {...rest}
       >
         {isLoading ? <Spinner /> : icon && !isCramped && <Icon icon={icon} size={20} tone={tone} />}
-        <Text variant={size === 'large' ? 'large' : 'strong'} tone={tone} className="text-center">
+        <Text variant={isLarge ? 'large' : 'strong'} tone={tone} className="text-center">
           {label}
         </Text>
       </Tappable>

@@ -78,10 +78,14 @@ export type QueryStateProps<Data> = {
   children: (data: Data) => ReactNode;
 };
 
+function isEmptyList(data: unknown): boolean {
+  return Array.isArray(data) && data.length === 0;
+}
+
 /** Data that has loaded once stays on screen, even while fetching it again fails. */
 export function QueryState<Data>({
   query,
-  isEmpty = (data) => Array.isArray(data) && data.length === 0,
+  isEmpty = isEmptyList,
   empty,
   children,
 }: QueryStateProps<Data>): ReactNode {

@@ -29,7 +29,7 @@ export function Stepper({
   onChange,
   decreaseLabel,
   increaseLabel,
-  spokenValue = `${label}: ${value}`,
+  spokenValue,
 }: StepperProps): ReactElement {
   const requested = useRef<number>(null);
   const decrease = useRef<View>(null);
@@ -41,8 +41,8 @@ export function Stepper({
     // The button just pressed is now disabled, and would drop the focus.
     if (value === max) moveFocus(decrease.current);
     if (value === min) moveFocus(increase.current);
-    announce(spokenValue);
-  }, [value, min, max, spokenValue]);
+    announce(spokenValue ?? `${label}: ${value}`);
+  }, [label, value, min, max, spokenValue]);
 
   const step = (by: number): void => {
     requested.current = value + by;

@@ -26,14 +26,14 @@ export type TextProps = NativeTextProps & {
 
 export function Text({
   variant = 'body',
-  tone = variant === 'body' || variant === 'small' ? 'body' : 'heading',
+  tone,
   spoken,
   style,
   children,
   ...rest
 }: TextProps): ReactElement {
   const textScale = useSettings((settings) => settings.textScale);
-  const color = useInk(tone);
+  const color = useInk(tone ?? (variant === 'body' || variant === 'small' ? 'body' : 'heading'));
   return (
     <NativeText
       aria-label={isWeb ? undefined : spoken}
