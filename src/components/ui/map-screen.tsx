@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasPainted } from '@/hooks/use-has-painted';
 import { useLayout } from '@/hooks/use-layout';
 
 import { Column } from './column';
@@ -29,6 +30,7 @@ export function MapScreen({ map, chips, children, ...screen }: MapScreenProps): 
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const { isShort } = useLayout();
+  const hasPainted = useHasPainted();
   const chipRow = chips ? (
     <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
       {chips}
@@ -52,7 +54,7 @@ export function MapScreen({ map, chips, children, ...screen }: MapScreenProps): 
       </View>
       <View role="main" className="flex-1">
         <View className="z-0 bg-surface" style={{ height: height * MAP_SHARE + top }}>
-          {map}
+          {hasPainted ? map : null}
           <View pointerEvents="box-none" className="absolute inset-x-0 bottom-9">
             <Column pointerEvents="box-none">{chipRow}</Column>
           </View>
@@ -62,10 +64,10 @@ export function MapScreen({ map, chips, children, ...screen }: MapScreenProps): 
           className="-mt-6 flex-1 overflow-hidden rounded-t-3xl border-t border-line"
         >
           <StatusStrips />
-          <ScrollBody footer={footer}>
+          <ScrollBody footer={hasPainted ? footer : null}>
             <Column className="gap-5 py-6">
               <TitleBlock title={title} subtitle={subtitle} />
-              {children}
+              {hasPainted ? children : null}
             </Column>
           </ScrollBody>
         </Surface>

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasPainted } from '@/hooks/use-has-painted';
+
 import { Brand } from './brand';
 import { Column } from './column';
 import { ScreenFrame, ScrollBody, TitleBlock } from './screen-parts';
@@ -28,6 +30,7 @@ export function Screen({
   children,
   ...bar
 }: ScreenProps): ReactElement {
+  const hasPainted = useHasPainted();
   return (
     <ScreenFrame title={title}>
       <TopBar back={back} {...bar}>
@@ -35,7 +38,7 @@ export function Screen({
       </TopBar>
       <View role="main" className="flex-1">
         <StatusStrips />
-        <ScrollBody footer={footer} isTab={isTab}>
+        <ScrollBody footer={hasPainted ? footer : null} isTab={isTab}>
           <Column className="grow gap-6 pb-6 pt-3">
             <TitleBlock
               title={title}
@@ -43,7 +46,7 @@ export function Screen({
               takesFocus={!hasAutoFocus}
               keepsScroll={isTab}
             />
-            {children}
+            {hasPainted ? children : null}
           </Column>
         </ScrollBody>
       </View>
