@@ -1,5 +1,8 @@
 import './build.mjs';
 
-// The demo runs in this process, so that stopping `npm start` stops it.
+// A signal sent to npm ends only the shell between us, which would leave the demo on its port.
+const parent = process.ppid;
+setInterval(() => process.ppid !== parent && process.kill(process.pid, 'SIGTERM'), 500).unref();
+
 process.argv.splice(2, 0, 'demo');
 await import('../dist/server/main.js');

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
@@ -18,9 +19,11 @@ const WRONG_PURPOSE: Record<Purpose, string> = {
   sandbox: 'That database holds demo data, with accounts that anyone could open. Name a new one.',
 };
 
-/** Each service keeps its own trips. */
+/** Each service keeps its own trips. Two that share a name differ in their area. */
 export function demoFolder({ zone }: Service): string {
-  return resolve('.data', zone.id.replace(/[^\w-]/g, '-'));
+  const name = zone.name.toLowerCase().replace(/\W+/g, '-').slice(0, 40);
+  const area = createHash('sha256').update(JSON.stringify(zone.polygon)).digest('hex');
+  return resolve('.data', `${name}-${area.slice(0, 6)}`);
 }
 
 export async function connectPostgres(url: string, log: Logger): Promise<OpenDatabase> {

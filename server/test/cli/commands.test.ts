@@ -114,4 +114,6 @@ test('demo speeds a ride up, keeps it and the time through a kill, and locks its
   expect(headers.get('x-server-time') > kept.endedAt).toBe(true);
   expect((await second.stop('SIGINT')).code).toBe(0);
   expect((await run(['paratransit', 'list'])).stdout).toContain('ID "P-1"');
+  const otherService = writeService(cwd, { name: 'Other town' });
+  await expectOneLine(['paratransit', 'list', '--service', otherService], /Set DATABASE_URL/);
 }, 120_000);
