@@ -5,7 +5,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 
 import { filesUnder } from './files.mjs';
 import { writeLicences } from './licences.mjs';
-import { announce, ROOT, run } from './shell.mjs';
+import { announce, ROOT, runQuietly } from './shell.mjs';
 
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|wasm|ico)$/;
 
@@ -24,7 +24,7 @@ async function takeSources(mapFile) {
 
 export async function buildWeb(outDir) {
   // Metro's cache would otherwise keep the old value of a changed EXPO_PUBLIC_ variable.
-  await run(
+  await runQuietly(
     `expo export --platform web --clear --source-maps external --output-dir ${relative(ROOT, outDir)}`,
   );
   const files = filesUnder(outDir);

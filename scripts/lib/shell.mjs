@@ -12,23 +12,37 @@ const TOOL_SETTINGS = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+function start(command, output) {
+  const env = { ...process.env, ...TOOL_SETTINGS };
+  return spawn(command, { cwd: ROOT, shell: true, stdio: ['ignore', output, output], env });
+}
+
+function fail(command) {
+  console.error(`\nFailed: ${command}`);
+  process.exit(1);
+}
+
 /** Runs a command line in the project's root, showing its output. True if it succeeded. */
 export async function succeeds(command) {
-  const child = spawn(command, {
-    cwd: ROOT,
-    shell: true,
-    stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, ...TOOL_SETTINGS },
-  });
-  const [code] = await once(child, 'exit');
+  const [code] = await once(start(command, 'inherit'), 'exit');
   return code === 0;
 }
 
 /** Like `succeeds`, but a failure ends the script. */
 export async function run(command) {
-  if (await succeeds(command)) return;
-  console.error(`\nFailed: ${command}`);
-  process.exit(1);
+  if (!(await succeeds(command))) fail(command);
+}
+
+/** Like `run`, for a long and talkative tool: it shows a dot every 2 s, and its output on failure. */
+export async function runQuietly(command) {
+  const child = start(command, 'pipe');
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (part) => output.push(part));
+  const progress = setInterval(() => process.stdout.write('.'), 2000);
+  const [code] = await once(child, 'close');
+  clearInterval(progress);
+  console.log(code === 0 ? ' done' : `\n${Buffer.concat(output)}`);
+  if (code !== 0) fail(command);
 }
 
 export function announce(step) {
