@@ -19,6 +19,9 @@ async function compress(file) {
 async function takeSources(mapFile) {
   const { sources = [] } = JSON.parse(await readFile(mapFile, 'utf8'));
   await rm(mapFile);
+  const file = mapFile.replace(/\.map$/, '');
+  const code = await readFile(file, 'utf8');
+  await writeFile(file, code.replace(/^\/[/*]# sourceMappingURL=.*$/gm, ''));
   return sources;
 }
 
