@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { mergeStyles } from './merge-styles';
 import { useLayout } from '@/hooks/use-layout';
 
 /** The page's gutters, clear of a notch at the side, and centred in a wide window. */
@@ -11,7 +12,7 @@ export function Column({ className = '', style, ...rest }: ViewProps): ReactElem
   return (
     <View
       className={`w-full max-w-column self-center ${className}`}
-      style={[{ paddingHorizontal: Math.max(gutter, left, right) }, style]}
+      style={mergeStyles({ paddingHorizontal: Math.max(gutter, left, right) }, style)}
       {...rest}
     />
   );

@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, use } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { mergeStyles } from './merge-styles';
 import { type Fill, fills, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -18,7 +19,7 @@ export type SurfaceProps = ViewProps & { fill: Fill };
 export function Surface({ fill, style, children, ...rest }: SurfaceProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View {...rest} style={[{ backgroundColor: colors[fills[fill].background] }, style]}>
+    <View {...rest} style={mergeStyles({ backgroundColor: colors[fills[fill].background] }, style)}>
       <FillContext value={fill}>{children}</FillContext>
     </View>
   );

@@ -6,8 +6,10 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, type View, type ViewProps } from 'react-native';
 
+import { mergeStyles } from './merge-styles';
 import { type Fill, fills } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -69,6 +71,7 @@ export function Tappable({
   children,
   ...rest
 }: TappableProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const control = useRef<View>(null);
   useImperativeHandle<View | null, View | null>(ref, () => control.current);
@@ -89,6 +92,8 @@ export function Tappable({
       ref={control}
       role={role}
       aria-label={label}
+      // React Native gives a tab no trait on iOS, so VoiceOver would read it as plain text.
+      aria-valuetext={role === 'tab' && Platform.OS === 'ios' ? t('common.tab') : undefined}
       accessibilityHint={description?.text}
       accessibilityLanguage={language}
       disabled={isDisabled}
@@ -97,7 +102,7 @@ export function Tappable({
         onPress();
       }}
       className={`min-h-12 min-w-12 active:opacity-70 ${className}`}
-      style={[fill && { backgroundColor: colors[fills[fill].background] }, style]}
+      style={mergeStyles(fill && { backgroundColor: colors[fills[fill].background] }, style)}
       {...browserProps}
       {...rest}
     >

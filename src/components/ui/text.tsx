@@ -6,6 +6,7 @@ import {
   View,
 } from 'react-native';
 
+import { mergeStyles } from './merge-styles';
 import type { Tone } from '@/constants/theme';
 import { type TextVariant, typeStyle } from '@/constants/typography';
 import { useSettings } from '@/lib/settings-store';
@@ -39,7 +40,7 @@ export function Text({
       aria-label={isWeb ? undefined : spoken}
       maxFontSizeMultiplier={MAX_TEXT_SCALE / textScale}
       {...rest}
-      style={[{ ...typeStyle(variant, textScale), color, flexShrink: 1 }, style]}
+      style={mergeStyles({ ...typeStyle(variant, textScale), color, flexShrink: 1 }, style)}
     >
       {isWeb && spoken ? (
         // Browsers ignore a label on plain text.

@@ -18,6 +18,7 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   help: 'Help',
+  tab: 'tab',
   sample: 'Sample service',
   step: 'Step {{current}} of {{total}}',
   call: 'Call {{phone}}',

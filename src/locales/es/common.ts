@@ -12,6 +12,7 @@ export const common: typeof en = {
   retry: 'Reintentar',
   loading: 'Cargando',
   help: 'Ayuda',
+  tab: 'pestaña',
   sample: 'Servicio de muestra',
   step: 'Paso {{current}} de {{total}}',
   call: 'Llamar al {{phone}}',
