@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type Language, LANGUAGES } from '@rideshare/rules';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -54,4 +55,11 @@ export const useSettings = create<SettingsStore>()(
 /** Settles even when the stored settings are unreadable, leaving the defaults. */
 export async function restoreSettings(): Promise<void> {
   await useSettings.persist.rehydrate();
+}
+
+// Without this, a second tab would keep the old text size, and save it back over the new one.
+if (Platform.OS === 'web') {
+  window.addEventListener('storage', ({ key }) => {
+    if (key === useSettings.persist.getOptions().name) void restoreSettings();
+  });
 }
