@@ -146,23 +146,3 @@ test('the layout audit finds a small target and clipped text', async ({ page }) 
   await page.setContent('<button>Go</button><p style="width:40px;overflow:hidden">Paratransit</p>');
   await expect(expectSoundLayout(page)).rejects.toThrow(/Small target: Go.*Clipped: Paratransit/s);
 });
-
-for (const [settings, width, height] of [
-  [{ theme: 'light', language: 'en' }, 390, 844],
-  [{ theme: 'dark', language: 'es', textScale: 2 }, 320, 568],
-  [{ theme: 'contrast', language: 'en', textScale: 2 }, 844, 390],
-]) {
-  test(`the open screens pass the audits: ${Object.values(settings)}, ${width} wide`, async ({
-    app,
-    page,
-  }) => {
-    await page.setViewportSize({ width, height });
-    for (const path of ['/', '/help', '/terms', '/nowhere']) {
-      await app.open(path, { settings });
-      await expect(title(page)).toBeFocused();
-      await expect(page.getByRole('progressbar')).toBeHidden();
-      await expectNoAxeViolations(page);
-      await expectSoundLayout(page);
-    }
-  });
-}

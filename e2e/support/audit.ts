@@ -3,8 +3,14 @@ import { expect } from '@playwright/test';
 
 const RULE_SETS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
 
-export async function expectNoAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(RULE_SETS).analyze();
+/** `rules` narrows the run, for a change that can affect only those. */
+export async function expectNoAxeViolations(page, rules) {
+  // The app has no frames, so axe can run in one step, and needs loading only once a page.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] });
+  const { violations } = await (rules ? axe.withRules(rules) : axe.withTags(RULE_SETS)).analyze();
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
   );
