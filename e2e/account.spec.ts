@@ -1,5 +1,6 @@
 import { expectNoAxeViolations, expectSoundLayout } from './support/audit';
 import { expect, test } from './support/fixtures';
+import { addCard } from './support/hosted-pages';
 
 const title = (page) => page.getByRole('heading', { level: 1 });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -56,11 +57,7 @@ test('a card is added in a popup, and going back without one changes nothing', a
   await app.open('/cards', { rider });
   for (const choice of ['Go back without a card', 'Save working card']) {
     await expect(shown(page, 'No cards yet')).toBeVisible();
-    await expect(button(page, 'Add a card')).toHaveAttribute('aria-busy', 'false');
-    const opened = page.waitForEvent('popup');
-    await button(page, 'Add a card').click();
-    const popup = await opened;
-    await Promise.all([popup.waitForEvent('close'), popup.getByText(choice).click()]);
+    await addCard(page, choice);
   }
   await expect(shown(page, 'Visa ending in 4242 added.')).toBeVisible();
   expect(await rider.get('/payment-methods')).toMatchObject([{ isDefault: true }]);

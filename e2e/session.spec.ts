@@ -1,22 +1,9 @@
 import { expect, test } from './support/fixtures';
+import { openSignIn, signIn } from './support/hosted-pages';
 
 const title = (page) => page.getByRole('heading', { level: 1 });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const inTwoHours = async (backend) => (await backend.now()) + 2 * 3_600_000;
-
-async function openSignIn(page) {
-  const opened = page.waitForEvent('popup');
-  await button(page, 'Sign in').click();
-  return opened;
-}
-
-async function signIn(page, email) {
-  const popup = await openSignIn(page);
-  await popup.getByLabel('Email address').fill(email);
-  await button(popup, 'Send code').click();
-  await popup.getByLabel('Code').fill(await popup.locator('#sandbox-code').innerText());
-  await button(popup, 'Sign in').click();
-}
 
 /** Every file that SQLite has written, as text. */
 function readOfflineFiles(page) {
