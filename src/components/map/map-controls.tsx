@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { useTheme } from '@/hooks/use-theme';
 
 import type { MapCamera } from './types';
 
@@ -13,12 +14,18 @@ const FLOATING = { boxShadow: '0 1px 4px #0B0A1840' };
 
 type MapControlsProps = { camera: RefObject<MapCamera | null>; lift: number };
 
-/** A button for each gesture. */
+/** A button for each gesture. In a wide window they keep to the page's column. */
 export function MapControls({ camera, lift }: MapControlsProps): ReactElement {
   const { t } = useTranslation();
-  const look = { fill: 'card', style: FLOATING } as const;
+  const { isDark, colors } = useTheme();
+  // A shadow does not show on a dark map.
+  const look = { fill: 'card', style: isDark ? { borderColor: colors.edge } : FLOATING } as const;
   return (
-    <View className="absolute right-3 gap-2" style={{ bottom: lift }}>
+    <View
+      pointerEvents="box-none"
+      className="absolute w-full max-w-column items-end gap-2 self-center px-3"
+      style={{ bottom: lift }}
+    >
       <IconButton
         {...look}
         icon={Focus}

@@ -14,6 +14,7 @@ import { MapScreen } from '@/components/ui/map-screen';
 import { Heading } from '@/components/ui/text';
 import { useAlertPermission } from '@/hooks/use-alert-permission';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 
 import { CancelTrip } from './cancel-trip';
 import { CancellationNote } from './cancellation-note';
@@ -77,32 +78,11 @@ function AlertsButton(): ReactElement | null {
   );
 }
 
-/** Nothing here is a live region: changes of state are announced once, for the whole app. */
-export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
+function Details({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
-  const isMapShown = useIsMapShown();
-  const phase = phaseOf(trip);
   const canCancel = isWaiting(trip.state);
-
   return (
-    <MapScreen
-      title={t(`trips.heading.${phase}`)}
-      map={isMapShown ? <TripMap trip={trip} /> : null}
-      footer={
-        phase === 'arriving' || phase === 'here' ? (
-          <Button
-            icon={ScanSearch}
-            label={t('trips.find.title')}
-            onPress={() => router.push(`/ride/${trip.id}/van`)}
-          />
-        ) : null
-      }
-    >
-      <View className="gap-3">
-        <TripTiming trip={trip} />
-        <VanCard trip={trip} />
-        {canCancel ? <AlertsButton /> : null}
-      </View>
+    <>
       <Stops trip={trip} />
       <View className="gap-3">
         <Heading>{t('trips.status.fare')}</Heading>
@@ -112,6 +92,39 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
       </View>
       <RepeatButtons trip={trip} />
       {canCancel ? <CancelTrip trip={trip} /> : null}
+    </>
+  );
+}
+
+/** Nothing here is a live region: changes of state are announced once, for the whole app. */
+export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const isMapShown = useIsMapShown();
+  // A short screen pins no footer, and the end of a long page is no place for the main action.
+  const { isShort } = useLayout();
+  const phase = phaseOf(trip);
+  const findVan =
+    phase === 'arriving' || phase === 'here' ? (
+      <Button
+        icon={ScanSearch}
+        label={t('trips.find.title')}
+        onPress={() => router.push(`/ride/${trip.id}/van`)}
+      />
+    ) : null;
+
+  return (
+    <MapScreen
+      title={t(`trips.heading.${phase}`)}
+      map={isMapShown ? <TripMap trip={trip} /> : null}
+      details={<Details trip={trip} />}
+      footer={isShort ? null : findVan}
+    >
+      <View className="gap-3">
+        <TripTiming trip={trip} />
+        {isShort ? findVan : null}
+        <VanCard trip={trip} />
+        {isWaiting(trip.state) ? <AlertsButton /> : null}
+      </View>
     </MapScreen>
   );
 }

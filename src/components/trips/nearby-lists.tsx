@@ -1,4 +1,4 @@
-import { compassBetween, metresBetween, type Point, POSITION_INTERVAL } from '@rideshare/rules';
+import { compassBetween, type Point, POSITION_INTERVAL } from '@rideshare/rules';
 import { useIsFocused } from 'expo-router';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,6 +15,7 @@ import { useNow } from '@/hooks/use-now';
 import { useStartTrip } from '@/hooks/use-start-trip';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { useStops } from '@/hooks/use-zone';
+import { nearestFirst } from '@/lib/nearest';
 
 const PAGE = 10;
 
@@ -37,9 +38,7 @@ function Nearest<Place extends Point>({
   const [count, setCount] = useState(PAGE);
   if (places.length === 0) return empty;
 
-  const rows = places
-    .map((place) => ({ place, metres: metresBetween(from, place) }))
-    .sort((a, b) => a.metres - b.metres)
+  const rows = nearestFirst(places, from)
     .slice(0, count)
     .map(({ place, metres }) => {
       const direction = t(`common.compass.${compassBetween(from, place)}`);

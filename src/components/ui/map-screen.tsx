@@ -20,29 +20,24 @@ export type MapScreenProps = Pick<
 > & {
   /** Fills its box. Without one, this is a plain screen. */
   map: ReactNode;
-  /** Short facts that float over the foot of the map. */
-  chips?: ReactNode;
+  /** Follows the children, and the map too where that is inside the page. */
+  details?: ReactNode;
 };
 
 /** A full-bleed map above a panel. Where room is short the words come first, and the map after. */
-export function MapScreen({ map, chips, children, ...screen }: MapScreenProps): ReactElement {
+export function MapScreen({ map, details, children, ...screen }: MapScreenProps): ReactElement {
   const { title, subtitle, footer, back } = screen;
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const { isShort } = useLayout();
   const hasPainted = useHasPainted();
-  const chipRow = chips ? (
-    <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
-      {chips}
-    </View>
-  ) : null;
 
   if (!map || isShort) {
     return (
       <Screen {...screen}>
-        {chipRow}
         {children}
         {map ? <View className="h-64 overflow-hidden rounded-3xl">{map}</View> : null}
+        {details}
       </Screen>
     );
   }
@@ -55,9 +50,6 @@ export function MapScreen({ map, chips, children, ...screen }: MapScreenProps): 
       <View role="main" className="flex-1">
         <View className="z-0 bg-surface" style={{ height: height * MAP_SHARE + top }}>
           {hasPainted ? map : null}
-          <View pointerEvents="box-none" className="absolute inset-x-0 bottom-9">
-            <Column pointerEvents="box-none">{chipRow}</Column>
-          </View>
         </View>
         <Surface
           fill="page"
@@ -68,6 +60,7 @@ export function MapScreen({ map, chips, children, ...screen }: MapScreenProps): 
             <Column className="gap-5 py-6">
               <TitleBlock title={title} subtitle={subtitle} />
               {hasPainted ? children : null}
+              {hasPainted ? details : null}
             </Column>
           </ScrollBody>
         </Surface>

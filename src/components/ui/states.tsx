@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 
 import { Banner } from './banner';
 import { Button } from './button';
@@ -31,9 +32,11 @@ export type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  // On a short screen the picture would push the words out of sight.
+  const { isShort } = useLayout();
   return (
-    <View className="items-center gap-4 py-8">
-      <IconDisc icon={icon} isLarge />
+    <View className={`items-center gap-4 ${isShort ? '' : 'py-8'}`}>
+      {isShort ? null : <IconDisc icon={icon} isLarge />}
       <View className="max-w-full gap-1">
         <Text variant="large" className="text-center">
           {title}

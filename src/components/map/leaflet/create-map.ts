@@ -22,6 +22,8 @@ export function createMap(container: HTMLElement, { isEmbedded, isStill }: Behav
     zoomAnimation: !isStill,
     fadeAnimation: false,
   });
+  // The outline and the walks would be read as an image with no name.
+  map.getPane('overlayPane')?.setAttribute('aria-hidden', 'true');
   map.on('zoomstart viewprereset', () => container.classList.remove('map-settled'));
   map.on('zoomend', () => container.classList.toggle('map-far', map.getZoom() < FAR_ZOOM));
   map.on('moveend', () =>
