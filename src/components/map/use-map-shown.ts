@@ -5,8 +5,9 @@ import { create } from 'zustand';
 import { useSettings } from '@/lib/settings-store';
 
 /** Without a key, Google's map view ends the app with no error that JavaScript could catch. */
-const lacksKey =
-  Platform.OS === 'android' && Constants.expoConfig?.extra?.hasAndroidMapsKey === false;
+function lacksKey(): boolean {
+  return Platform.OS === 'android' && Constants.expoConfig?.extra?.hasAndroidMapsKey === false;
+}
 
 /** A map that has failed stays away until the app starts again. */
 const useMapHealth = create(() => ({ hasFailed: false }));
@@ -18,5 +19,5 @@ export function noteMapFailure(): void {
 export function useIsMapShown(): boolean {
   const hideMaps = useSettings((settings) => settings.hideMaps);
   const hasFailed = useMapHealth((health) => health.hasFailed);
-  return !hideMaps && !hasFailed && !lacksKey;
+  return !hideMaps && !hasFailed && !lacksKey();
 }
