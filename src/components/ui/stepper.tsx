@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type Text as NativeText, View } from 'react-native';
 
 import { announce } from '@/lib/announce';
 import { moveFocus } from '@/lib/focus';
@@ -32,15 +32,14 @@ export function Stepper({
   spokenValue,
 }: StepperProps): ReactElement {
   const requested = useRef<number>(null);
-  const decrease = useRef<View>(null);
-  const increase = useRef<View>(null);
+  const count = useRef<NativeText>(null);
 
   useEffect(() => {
     if (requested.current !== value) return;
     requested.current = null;
-    // The button just pressed is now disabled, and would drop the focus.
-    if (value === max) moveFocus(decrease.current);
-    if (value === min) moveFocus(increase.current);
+    // The button just pressed is now disabled, and would drop the focus. On the other button, one
+    // press too many would undo a step.
+    if (value === max || value === min) moveFocus(count.current);
     announce(spokenValue ?? `${label}: ${value}`);
   }, [label, value, min, max, spokenValue]);
 
@@ -58,18 +57,16 @@ export function Stepper({
       <Text variant="large">{label}</Text>
       <View className="flex-row items-center gap-2">
         <IconButton
-          ref={decrease}
           icon={Minus}
           label={decreaseLabel}
           fill="secondary"
           isDisabled={value <= min}
           onPress={() => step(-1)}
         />
-        <Text variant="section" className="min-w-10 text-center">
+        <Text ref={count} variant="section" className="min-w-10 text-center">
           {value}
         </Text>
         <IconButton
-          ref={increase}
           icon={Plus}
           label={increaseLabel}
           fill="secondary"
