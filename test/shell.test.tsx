@@ -41,7 +41,7 @@ describe('primitives', () => {
     expect(onPress).toHaveBeenCalledTimes(1);
   });
 
-  test('a stepper says each new value once, and keeps the focus at its limit', async () => {
+  test('a stepper says each new value once, and rests the focus on the count at its limit', async () => {
     function Party() {
       const [value, setValue] = useState(1);
       const words = { label: 'Party', decreaseLabel: 'Fewer', increaseLabel: 'More' };
@@ -52,7 +52,7 @@ describe('primitives', () => {
     await press('More');
     expect(device.announcements).toEqual(['Party: 2', 'Party: 3']);
     expect(screen.getByRole('button', { name: 'More' })).toBeDisabled();
-    expect(focusMoves()).toEqual(['Fewer']);
+    expect(focusMoves()).toEqual([3]);
   });
 
   test('reading text doubles at 200%, and a title stays larger than it', () => {
@@ -146,7 +146,7 @@ describe('the shell', () => {
     expect(device.announcements).toEqual([expect.stringMatching(/no connection/), 'Back online.']);
   });
 
-  test('a crash is reported, and its screen leads back to the start', async () => {
+  test('a crash is reported, and its screen restarts the app', async () => {
     await openApp({ path: '/terms' });
     const failure = new Error('Broken');
     const report = jest.spyOn(crashes, 'reportError');
@@ -159,7 +159,8 @@ describe('the shell', () => {
     expect(report).toHaveBeenCalledWith(failure);
     broken.mockRestore();
     silence.mockRestore();
+    globalThis.expo.reloadAppAsync = jest.fn();
     await press('Back to the start');
-    await screen.findByRole('button', { name: 'Sign in' });
+    expect(globalThis.expo.reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 });

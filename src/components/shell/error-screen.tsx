@@ -1,4 +1,5 @@
 import { displayPhone, type ServiceZone } from '@rideshare/rules';
+import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -22,7 +23,7 @@ import { zoneKey } from '@/lib/query-keys';
 import { AppFrame } from './app-frame';
 
 /** Replaces the whole app after a crash, so it needs no navigator and fetches nothing. */
-export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorScreen({ error }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const heading = useRef<NativeText>(null);
@@ -40,9 +41,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   return (
     <AppFrame>
       <Surface fill="page" role="main" className="flex-1" style={{ paddingTop: top }}>
-        <ScrollBody
-          footer={<Button label={t('shell.crash.restart')} onPress={() => restartApp(retry)} />}
-        >
+        <ScrollBody footer={<Button label={t('shell.crash.restart')} onPress={restartApp} />}>
           <Column className="grow justify-center gap-4 py-6">
             <IconDisc icon={TriangleAlert} fill="warning" isLarge />
             <Heading ref={heading} level={1}>
@@ -58,8 +57,8 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 }
 
 /** Starts from the first screen, since the one that crashed would most likely crash again. */
-function restartApp(retry: () => Promise<void>): void {
+function restartApp(): void {
   if (Platform.OS === 'web') return window.location.assign('/');
-  // The navigator went with the crash, and a new one starts at its first screen.
-  void retry();
+  // The router's own retry can return to the screen that crashed.
+  void reloadAppAsync();
 }
