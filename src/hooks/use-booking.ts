@@ -1,14 +1,12 @@
-import { type BookingInput, SECOND, type Trip } from '@rideshare/rules';
+import { type BookingInput, isActive, SECOND, type Trip } from '@rideshare/rules';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { announce } from '@/lib/announce';
 import { type ApiError, isUnanswered } from '@/lib/api-error';
 import { bookTrip } from '@/lib/booking-api';
 import { restartDraft } from '@/lib/draft-store';
 import { hapticSuccess, hapticWarning } from '@/lib/haptics';
-import { i18n } from '@/lib/i18n';
 import { dropOffers, useOfferStore } from '@/lib/offer-store';
 import { queryClient } from '@/lib/query-client';
 import { storeTrip } from '@/lib/trip-cache';
@@ -33,7 +31,6 @@ function onBooked(trip: Trip): void {
   if (!useOfferStore.getState().unanswered) return;
   storeTrip(trip);
   hapticSuccess();
-  announce(i18n.t('booking.confirm.booked'));
   router.dismissTo('/home');
   router.push(`/ride/${trip.id}`);
   restartDraft({ mode: 'now' });

@@ -2,7 +2,7 @@ export const booking = {
   home: {
     hello: 'Hello',
     greeting: 'Hello, {{name}}',
-    fare: '{{zone}}. {{fare}} a ride.',
+    fare: '{{zone}}. {{fare}} per person.',
     free: '{{zone}}. Rides are free.',
     sample: '{{zone}} (sample service)',
     whereTo: 'Where to?',
@@ -197,7 +197,6 @@ export const booking = {
     free: 'This ride is free. No card is needed.',
     book: 'Book ride',
     bookFor: 'Book ride for {{amount}}',
-    booked: 'Your ride is booked.',
   },
   checking: {
     title: 'Checking your booking',
