@@ -50,6 +50,9 @@ test('a cancellation that turns late while its sheet is open is charged only onc
   const { rider, trip } = await bookAhead(backend, 12);
   await app.open(`/ride/${trip.id}`, { rider });
   await button(page, 'Cancel trip').click();
+  // Turning the phone lays the screen out afresh, and must leave the sheet as it was.
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByTestId('zone-map')).toHaveCSS('height', '256px');
   await backend.advance(150);
   await button(page, 'Cancel for free').click();
   await expect(page.getByRole('dialog')).toContainText('The cost of canceling has changed');
@@ -130,6 +133,7 @@ test('a trip is rated by keyboard, once, and the rating can be skipped', async (
   await page.goto(`/ride/${trip.id}/receipt`);
   await button(page, 'Rate trip').click();
   await expect(heading(page, 'Rate trip')).toBeFocused();
+  await expect(page.getByRole('radio')).toHaveCount(5);
   for (const key of ['Tab', 'ArrowRight', 'ArrowRight', 'Tab']) await page.keyboard.press(key);
   await expect(page.getByRole('radio', { name: '3 stars' })).toBeChecked();
   await page.keyboard.type('A little <b>late</b>');

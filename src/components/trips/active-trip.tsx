@@ -80,7 +80,6 @@ function AlertsButton(): ReactElement | null {
 
 function Details({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
-  const canCancel = isWaiting(trip.state);
   return (
     <>
       <Stops trip={trip} />
@@ -88,10 +87,9 @@ function Details({ trip }: { trip: Trip }): ReactElement {
         <Heading>{t('trips.status.fare')}</Heading>
         <FareBreakdown fare={trip.fare} />
         <PaymentNote trip={trip} />
-        {canCancel ? <CancellationNote trip={trip} /> : null}
+        {isWaiting(trip.state) ? <CancellationNote trip={trip} /> : null}
       </View>
       <RepeatButtons trip={trip} />
-      {canCancel ? <CancelTrip trip={trip} /> : null}
     </>
   );
 }
@@ -113,18 +111,27 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
     ) : null;
 
   return (
-    <MapScreen
-      title={t(`trips.heading.${phase}`)}
-      map={isMapShown ? <TripMap trip={trip} /> : null}
-      details={<Details trip={trip} />}
-      footer={isShort ? null : findVan}
-    >
-      <View className="gap-3">
-        <TripTiming trip={trip} />
-        {isShort ? findVan : null}
-        <VanCard trip={trip} />
-        {isWaiting(trip.state) ? <AlertsButton /> : null}
-      </View>
-    </MapScreen>
+    <CancelTrip trip={trip}>
+      {(cancelButton) => (
+        <MapScreen
+          title={t(`trips.heading.${phase}`)}
+          map={isMapShown ? <TripMap trip={trip} /> : null}
+          details={
+            <>
+              <Details trip={trip} />
+              {cancelButton}
+            </>
+          }
+          footer={isShort ? null : findVan}
+        >
+          <View className="gap-3">
+            <TripTiming trip={trip} />
+            {isShort ? findVan : null}
+            <VanCard trip={trip} />
+            {isWaiting(trip.state) ? <AlertsButton /> : null}
+          </View>
+        </MapScreen>
+      )}
+    </CancelTrip>
   );
 }

@@ -1,5 +1,11 @@
-import { cancellationTerms, FREE_CANCELLATION_NOTICE, MINUTE, type Trip } from '@rideshare/rules';
-import { type ReactElement, useState } from 'react';
+import {
+  cancellationTerms,
+  FREE_CANCELLATION_NOTICE,
+  isWaiting,
+  MINUTE,
+  type Trip,
+} from '@rideshare/rules';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '@/components/account/use-offline-reason';
@@ -40,11 +46,17 @@ function Cost({ trip, cents }: { trip: Trip; cents: number }): ReactElement {
   );
 }
 
+type CancelTripProps = {
+  trip: Trip;
+  /** The screen, given the button. The sheet lies outside it, so that turning the phone keeps it open. */
+  children: (button: ReactNode) => ReactNode;
+};
+
 /**
  * The sheet keeps the cost that it opened with, so that the price cannot rise under the rider's
  * finger. If it has risen, the server refuses, and the sheet asks again with the new one.
  */
-export function CancelTrip({ trip }: { trip: Trip }): ReactElement {
+export function CancelTrip({ trip, children }: CancelTripProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const cancel = useCancelTrip();
@@ -68,16 +80,22 @@ export function CancelTrip({ trip }: { trip: Trip }): ReactElement {
       ? t('trips.cancel.confirmCharged', { amount: format.money(cents) })
       : t('trips.cancel.confirmFree');
 
+  const canCancel = isWaiting(trip.state);
+
   return (
     <>
-      <Button
-        variant="danger"
-        label={t('trips.cancel.button')}
-        disabledReason={disabledReason}
-        onPress={open}
-      />
+      {children(
+        canCancel && (
+          <Button
+            variant="danger"
+            label={t('trips.cancel.button')}
+            disabledReason={disabledReason}
+            onPress={open}
+          />
+        ),
+      )}
       <Sheet
-        isOpen={isOpen}
+        isOpen={isOpen && canCancel}
         onClose={() => setIsOpen(false)}
         title={t('trips.cancel.title')}
         footer={
