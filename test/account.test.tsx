@@ -171,18 +171,23 @@ test('crash reports need Firebase’s config, and carry where an error was throw
   jest.spyOn(ErrorUtils, 'getGlobalHandler').mockImplementation(() => handler);
   jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation((next) => (handler = next));
   getApps.mockReturnValue([{}]);
+  const enablePromiseRejectionTracker = jest.fn();
+  globalThis.HermesInternal = { enablePromiseRejectionTracker };
   globalThis.__DEV__ = false;
   startCrashReports();
   globalThis.__DEV__ = true;
+  delete globalThis.HermesInternal;
   reportError(Object.assign(new TypeError(personal), { config: { data: personal } }));
   reportError(personal);
+  enablePromiseRejectionTracker.mock.calls[0][0].onUnhandled(1, new SyntaxError(personal));
   handler(new RangeError(personal), true);
 
-  await waitFor(() => expect(recordError).toHaveBeenCalledTimes(2));
+  await waitFor(() => expect(recordError).toHaveBeenCalledTimes(3));
   const reports = [...recordError.mock.calls.map((call) => call[1]), sendCrash.mock.calls[0][0]];
   expect(reports.map(({ message }) => message)).toEqual([
     'TypeError',
     'Thrown string',
+    'SyntaxError',
     'RangeError',
   ]);
   expect(reports[0].stack).toContain('account.test.tsx');

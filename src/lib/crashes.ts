@@ -3,6 +3,9 @@ import type * as FirebaseCrashlytics from '@react-native-firebase/crashlytics';
 
 import { scrubError } from './scrub-error';
 
+type RejectionTracker = { allRejections: true; onUnhandled: (id: number, error: unknown) => void };
+type Hermes = { enablePromiseRejectionTracker: (tracker: RejectionTracker) => void };
+
 let record: ((error: Error) => void) | null = null;
 
 /** Does nothing in a build made without Firebase's config files. */
@@ -24,6 +27,11 @@ export function startCrashReports(): void {
   // Crashlytics has just installed its own handler, which would send the message as it is.
   const sendCrash = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => sendCrash(scrubError(error), isFatal));
+  // Crashlytics watches only the Promise polyfill, and Hermes has promises of its own.
+  (HermesInternal as Hermes).enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => reportError(error),
+  });
 }
 
 /** Records an error that the app survived. */
