@@ -1,10 +1,11 @@
 import { MAX_COMMENT, ratingInputShape, type Trip } from '@rideshare/rules';
 import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UnsavedChangesGuard } from '@/components/account/unsaved-changes-guard';
 import { useOfflineReason } from '@/components/account/use-offline-reason';
 import { Button } from '@/components/ui/button';
 import { useForm } from '@/components/ui/form';
@@ -33,18 +34,19 @@ function RatingForm({ trip }: { trip: Trip }): ReactElement {
   const form = useForm({
     shape: ratingInputShape,
     initialValues: { rating: null as Rating | null, comment: '' },
-    onSubmit: (input) =>
-      rate.mutate(
-        { tripId: trip.id, ...input },
-        {
-          onSuccess: () => {
-            hapticSuccess();
-            announce(t('trips.rate.thanks'));
-            goHome();
-          },
-        },
-      ),
+    onSubmit: (input) => rate.mutate({ tripId: trip.id, ...input }),
   });
+
+  // In an effect, so that the guard below has been lifted first.
+  const leave = useEffectEvent(() => {
+    hapticSuccess();
+    announce(t('trips.rate.thanks'));
+    goHome();
+  });
+  useEffect(() => {
+    if (rate.isSuccess) leave();
+  }, [rate.isSuccess]);
+
   const { rating, comment } = form.values;
   const unchosen = rating === null ? t('trips.rate.chooseFirst') : null;
 
@@ -53,6 +55,7 @@ function RatingForm({ trip }: { trip: Trip }): ReactElement {
       title={t('trips.rate.title')}
       footer={
         <>
+          <ErrorBanner error={rate.error} />
           <Button
             label={t('trips.rate.send')}
             disabledReason={offlineReason ?? unchosen}
@@ -80,7 +83,7 @@ function RatingForm({ trip }: { trip: Trip }): ReactElement {
         hint={t('trips.rate.count', { used: comment.length, max: MAX_COMMENT })}
         multiline
       />
-      <ErrorBanner error={rate.error} />
+      <UnsavedChangesGuard hasChanges={comment.trim() !== '' && !rate.isSuccess} />
     </Screen>
   );
 }
