@@ -1,4 +1,4 @@
-import { type BookingInput, isActive, SECOND, type Trip } from '@rideshare/rules';
+import { type BookingInput, SECOND, type Trip } from '@rideshare/rules';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';

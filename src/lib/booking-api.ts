@@ -2,13 +2,9 @@ import type { BookingInput, Proposal, Trip, TripRequest, TripRequestInput } from
 
 import { api } from './api';
 
-export async function fetchProposals(requestId: string): Promise<Proposal[]> {
-  return (await api.get<Proposal[]>(`/requests/${requestId}/proposals`)).data;
-}
-
 export async function requestProposals(input: TripRequestInput): Promise<Proposal[]> {
   const { data: request } = await api.post<TripRequest>('/requests', input);
-  return fetchProposals(request.id);
+  return (await api.get<Proposal[]>(`/requests/${request.id}/proposals`)).data;
 }
 
 /** Safe to repeat: an offer makes at most one trip, and a repeat answers with that trip. */

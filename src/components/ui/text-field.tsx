@@ -52,7 +52,7 @@ export function TextField({ label, hint, error, ...rest }: TextFieldProps): Reac
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+function FieldError({ message }: { message: string }): ReactElement {
   return (
     <View className="flex-row gap-2">
       <Icon icon={CircleAlert} size={20} tone="danger" />

@@ -3,7 +3,7 @@ import type { notices as en } from '../en/notices';
 export const notices: typeof en = {
   channel: 'Avisos del viaje',
   dismiss: 'Cerrar este aviso',
-  van: 'Color: {{colour}}. Placa: {{plate}}.',
+  van: 'Camioneta {{colour}}, placa {{plate}}.',
   titles: {
     dispatched: 'Su camioneta va en camino',
     arriving: 'Su camioneta está por llegar',
