@@ -5,6 +5,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { probeServer } from '@/lib/api';
+import { locate, useLocationStore } from '@/lib/location-store';
 
 import { openApp, press, see, type } from './support/app';
 import { device } from './support/device';
@@ -221,4 +222,31 @@ test('from Home, a repeat takes 3 presses and a saved place 4', async () => {
     await see(BOOKED);
     await cancel((await upcoming(rider))[0]);
   }
+});
+
+test('an old position is not a starting point while a new one is being found', async () => {
+  device.location = { status: 'granted', point: STOPS.transitCenter };
+  await locate();
+  const points = [];
+  const stop = useLocationStore.subscribe(
+    ({ isLocating, point }) => isLocating && points.push(point),
+  );
+  await locate();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 120_000);
+  await locate();
+  clock.mockRestore();
+  stop();
+  expect(points).toEqual([expect.objectContaining({ lat: STOPS.transitCenter.lat }), null]);
+});
+
+test('a stop that is not confirmed is never promised to be step-free', async () => {
+  const rider = await createRider({ profile: { accessibilityNeeds: ['step_free'] } });
+  await openApp({ rider, path: '/home' });
+  await press('Where to?');
+  await pickStop('Where to?', 'River Rd & 2nd Ave');
+  await pickStop('Where from?', 'Fairground Rd & Hospital Dr');
+  await press('Find rides');
+  await screen.findByRole('button', { name: /^Choose ride 1 of \d, best step-free access/ });
+  await press(/^Choose ride 2 of .*not confirmed/);
+  await screen.findByText('We will arrange a ramp.');
 });

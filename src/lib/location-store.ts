@@ -17,6 +17,14 @@ export const useLocationStore = create<LocationState>(() => ({
 
 onRiderForgotten(() => useLocationStore.setState({ point: null }));
 
+/** Past this age the rider may be somewhere else, and a ride would be sent to where they were. */
+const FIX_LIFETIME = 60 * SECOND;
+
+let fixedAt = 0;
+useLocationStore.subscribe((now, before) => {
+  if (now.point !== before.point) fixedAt = Date.now();
+});
+
 const FIX_TIMEOUT = 15 * SECOND;
 
 /** The last two are for browsers, where expo-location would accept a position of any age. */
@@ -34,7 +42,8 @@ async function readPermission(read: () => Promise<{ status: string }>): Promise<
 }
 
 async function takeFix(): Promise<Point | null> {
-  useLocationStore.setState({ isLocating: true });
+  const isOld = Date.now() - fixedAt > FIX_LIFETIME;
+  useLocationStore.setState({ isLocating: true, ...(isOld && { point: null }) });
   let timer: ReturnType<typeof setTimeout> | undefined;
   // Indoors, a phone can look for satellites without end.
   const fix = await Promise.race([

@@ -61,6 +61,8 @@ export function showQuote(quote: Quote): void {
 }
 
 export function chooseOffer(chosenId: string): void {
+  // Payment confirm must go on showing the ride that is being booked.
+  if (useOfferStore.getState().unanswered) return;
   useOfferStore.setState({ chosenId, news: null, failure: null });
 }
 

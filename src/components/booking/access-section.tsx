@@ -2,10 +2,12 @@ import {
   type AccessibilityNeed,
   arrangementsFor,
   availableOptions,
+  DOOR_STOP_ID,
   type EnhancedOption,
   type Party,
   type Rider,
   type ServiceZone,
+  type Stop,
 } from '@rideshare/rules';
 import { router } from 'expo-router';
 import Accessibility from 'lucide-react-native/icons/accessibility';
@@ -31,15 +33,23 @@ const NOTED_NEEDS: AccessibilityNeed[] = [
   'wayfinding_help',
 ];
 
-/** What the rider's needs and options ask of this ride, as one sentence. Null if nothing. */
-export function useArrangedLine(needs: AccessibilityNeed[], party: Party): string | null {
+/**
+ * What the rider's needs and options ask of this ride, as one sentence. Null if nothing. Once its
+ * `stops` are known, step-free access is promised only if none of them is unconfirmed.
+ */
+export function useArrangedLine(
+  needs: AccessibilityNeed[],
+  party: Party,
+  stops: Stop[] = [],
+): string | null {
   const { t } = useTranslation();
   const format = useFormat();
   const plan = arrangementsFor(needs, party);
+  const isConfirmed = stops.every(({ id, accessible }) => accessible || id === DOOR_STOP_ID);
   const parts = [
     plan.wheelchairSpaces > 0 && t('booking.arranged.wheelchair'),
     plan.isStepFree && t('booking.arranged.ramp'),
-    plan.isStepFree && t('booking.arranged.stepFree'),
+    plan.isStepFree && isConfirmed && t('booking.arranged.stepFree'),
     plan.isDoorSide && t('booking.arranged.door'),
     plan.nearestStopOnly && t('booking.arranged.nearest'),
     plan.hasExtraBoardingTime && t('booking.arranged.time'),

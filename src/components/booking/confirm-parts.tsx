@@ -26,7 +26,8 @@ export function RideRecap({
 }): ReactElement {
   const { t } = useTranslation();
   const journey = useJourneySentence(offer);
-  const arranged = useArrangedLine(useRider().data?.accessibilityNeeds ?? [], request);
+  const needs = useRider().data?.accessibilityNeeds ?? [];
+  const arranged = useArrangedLine(needs, request, [offer.pickupStop, offer.dropoffStop]);
   const party = t('booking.request.party', { count: request.passengers });
   return (
     <Surface fill="card" className="gap-3 rounded-3xl border border-line p-4">
