@@ -106,7 +106,7 @@ export function toursOf({ page, app, backend, booking }) {
       ['book/place', 'map sheet', press('Choose on the map'), seesButton('Use this place')],
       ['book/place', 'no results', escape, search('zzzzzz'), sees('Nothing matches that')],
       ['book/place', 'results', () => search(ends.to.name)(), () => button(ends.to.name)],
-      ['book/index', 'Trip request', () => booking.pickStop(ends.to), sees('Paratransit options')],
+      ['book/index', 'Trip request', () => booking.pickStop(ends.to), sees('Enhanced options')],
       ['book/index', 'a date too far ahead', () => booking.schedule('2099-01-01', '10:00'), seesButton(/^Schedule for/)],
       ['book/index', 'times sheet', press('See available times'), seesSheet('Available times')],
       ['book/index', 'card-first sheet', press(/^Use \w/), press('Find rides'), seesSheet('Add a card first?')],

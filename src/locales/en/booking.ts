@@ -70,7 +70,7 @@ export const booking = {
     more: 'More passengers',
     party_one: '{{count}} passenger',
     party_other: '{{count}} passengers',
-    options: 'Paratransit options',
+    options: 'Enhanced options',
     optionsHint: 'These cost nothing extra. We remember them for your next trip.',
     submit: 'Find rides',
     seeTrips: 'See my trips',

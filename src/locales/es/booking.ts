@@ -72,7 +72,7 @@ export const booking: typeof en = {
     more: 'Más pasajeros',
     party_one: '{{count}} pasajero',
     party_other: '{{count}} pasajeros',
-    options: 'Opciones de paratránsito',
+    options: 'Opciones adicionales',
     optionsHint: 'No tienen costo extra. Las recordamos para su próximo viaje.',
     submit: 'Buscar viajes',
     seeTrips: 'Ver mis viajes',
