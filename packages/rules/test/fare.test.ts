@@ -27,7 +27,7 @@ const RIDERS = {
   'approved until yesterday': { paratransitState: 'approved', paratransitExpires: '2027-03-10' },
 };
 
-describe('fares worked by hand', () => {
+describe('a table of worked fares (model-labelled)', () => {
   test.each([
     // flat, paratransit, rider, passengers, attendant, then the rate's kind, the rate, the total
     [100, null, 'general', 1, false, 'flat', 100, 100],
