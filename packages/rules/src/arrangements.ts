@@ -1,5 +1,6 @@
 import type { Party } from './fare';
 import type { AccessibilityNeed } from './shapes/rider';
+import type { FleetVehicle } from './shapes/zone';
 
 /** What a rider's needs and options ask of the plan. */
 export type Arrangements = {
@@ -23,6 +24,10 @@ export function arrangementsFor(needs: readonly AccessibilityNeed[], party: Part
     isDoorSide: options.includes('door_side_pickup'),
     hasExtraBoardingTime: options.includes('extra_boarding_time'),
   };
+}
+
+export function hasRamp(vehicle: FleetVehicle): boolean {
+  return vehicle.wheelchairSpaces > 0;
 }
 
 const USUAL_METRES_PER_SECOND = 1.25;

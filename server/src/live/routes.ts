@@ -1,4 +1,4 @@
-import { vehicleShape } from '@rideshare/rules';
+import { hasRamp, vehicleShape } from '@rideshare/rules';
 import { z } from 'zod';
 
 import type { Routes } from '../http/types';
@@ -20,7 +20,7 @@ export const vehicleRoutes: Routes = (app, { live, service }) => {
         return {
           ...vehicle,
           ...toVehiclePosition(vehicle.id, position),
-          wheelchairAccessible: vehicle.wheelchairSpaces > 0,
+          wheelchairAccessible: hasRamp(vehicle),
         };
       }),
   );

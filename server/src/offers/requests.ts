@@ -7,6 +7,7 @@ import {
   DAY,
   endsOf,
   type Fare,
+  hasRamp,
   requestedInstant,
   type ServiceZone,
   toIso,
@@ -20,7 +21,7 @@ import { preparedOnce } from '../db/prepared';
 import { readFleet } from '../fleet/read-fleet';
 import { ApiError, refuseIf } from '../http/api-error';
 import type { RiderRow } from '../riders/tables';
-import { hasRamp, planOffers } from './planner';
+import { planOffers } from './planner';
 import type { PlannedOffer } from './planner/types';
 import { type RequestRow, requests, type StoredOffer } from './tables';
 

@@ -1,5 +1,6 @@
 import {
   displayPhone,
+  hasRamp,
   type ServiceSpan,
   type ServiceZone,
   spansOn,
@@ -87,7 +88,7 @@ function describeStops({ stops }: Service): string[] {
 /** The service in a few lines, for a planner to check against what they know. */
 export function summarise(service: Service, now: number): string {
   const { zone, vehicles, travel, streets } = service;
-  const accessible = vehicles.filter(({ wheelchairSpaces }) => wheelchairSpaces > 0);
+  const accessible = vehicles.filter(hasRamp);
   const sections: Record<string, string[]> = {
     Zone: describeShape(zone),
     Timezone: [zone.timezone],

@@ -1,4 +1,4 @@
-import { nextOpening } from '@rideshare/rules';
+import { hasRamp, nextOpening } from '@rideshare/rules';
 
 import { outOfReach } from './reach';
 import type { Service } from './service';
@@ -49,7 +49,7 @@ function stopWarnings({ zone, stops }: Checked): string[] {
 
 function fleetWarnings({ vehicles }: Checked): string[] {
   if (vehicles.length === 0) return ['There are no vehicles, so no ride can be booked.'];
-  if (vehicles.some(({ wheelchairSpaces }) => wheelchairSpaces > 0)) return [];
+  if (vehicles.some(hasRamp)) return [];
   return ['No vehicle is wheelchair accessible, so riders who need a ramp get no offers.'];
 }
 

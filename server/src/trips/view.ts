@@ -1,10 +1,9 @@
-import { isActive, PAYMENT_STATES, toIso, type Trip } from '@rideshare/rules';
+import { hasRamp, isActive, PAYMENT_STATES, toIso, type Trip } from '@rideshare/rules';
 import { eq, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/api-error';
-import { hasRamp } from '../offers/planner';
 import { payments } from '../payments/tables';
 import { type TripRow, trips } from './tables';
 

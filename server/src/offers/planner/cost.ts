@@ -1,8 +1,7 @@
-import { HOUR, MINUTE } from '@rideshare/rules';
+import { hasRamp, HOUR, MINUTE } from '@rideshare/rules';
 
 import type { Insertion, Opening } from './insertion';
 import type { Visit } from './types';
-import { hasRamp } from './vehicles';
 
 // Costs are in milliseconds of a rider's wait. The weights were tuned on the simulated day.
 const RIDING = 0.5;

@@ -5,4 +5,3 @@ export { repairFleet } from './repair';
 export { type Forecast, forecastRun } from './timeline';
 export { travelTime } from './travel';
 export type * from './types';
-export { hasRamp } from './vehicles';

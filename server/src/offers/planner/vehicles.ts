@@ -1,14 +1,10 @@
-import { type FleetVehicle, isPositionStale, MINUTE } from '@rideshare/rules';
+import { type FleetVehicle, hasRamp, isPositionStale, MINUTE } from '@rideshare/rules';
 
 import type { Fleet, Ride, Run } from './types';
 
 const DROPS_OUT_AFTER = 5 * MINUTE;
 
 export type Load = Pick<Ride, 'seats' | 'wheelchairSpaces'>;
-
-export function hasRamp(vehicle: FleetVehicle): boolean {
-  return vehicle.wheelchairSpaces > 0;
-}
 
 export function hasRoomFor(vehicle: FleetVehicle, load: Load): boolean {
   return load.seats <= vehicle.capacity && load.wheelchairSpaces <= vehicle.wheelchairSpaces;
