@@ -3,7 +3,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { Context } from '../context';
 import { lockFleet, transact, type Transaction } from '../db/database';
-import type { Fleet, Run } from '../offers/planner/types';
+import { type Fleet, type Run, withRuns } from '../offers/planner';
 import { readFleet } from './read-fleet';
 import { runs } from './tables';
 
@@ -18,9 +18,7 @@ export type FleetEdit = {
 const queues = new WeakMap<Context, LimitFunction>();
 
 export function replaceRuns(edit: FleetEdit, changed: readonly Run[]): void {
-  const newer = (run: Run): Run =>
-    changed.find(({ vehicle }) => vehicle.id === run.vehicle.id) ?? run;
-  edit.fleet = { ...edit.fleet, runs: edit.fleet.runs.map(newer) };
+  edit.fleet = withRuns(edit.fleet, changed);
 }
 
 export function runOf({ fleet }: FleetEdit, vehicleId: string): Run | undefined {

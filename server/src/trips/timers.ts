@@ -90,7 +90,7 @@ async function tend(edit: FleetEdit): Promise<void> {
   const watched = new Map<string, TripRow>();
   for (const trip of near) watched.set(trip.id, await changeTrip(edit, trip, endingDue(trip, now)));
 
-  const repaired = repairFleet(edit.fleet).runs;
+  const repaired = repairFleet(edit.fleet);
   replaceRuns(edit, repaired);
   const unseenIds = repaired
     .flatMap(({ visits }) => visits.map(({ ride }) => ride.tripId))

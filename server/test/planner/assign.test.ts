@@ -1,7 +1,7 @@
 import { DAY, MINUTE, OFFER_LIFETIME } from '@rideshare/rules';
 import { describe, expect, test } from 'vitest';
 
-import { findRide, moveRide, placeRide, repairFleet } from '../../src/offers/planner';
+import { findRide, moveRide, placeRide, repairFleet, withRuns } from '../../src/offers/planner';
 import { corner } from '../support/test-service';
 import {
   dropoffOf,
@@ -13,7 +13,6 @@ import {
   rideFor,
   runAt,
   standingUntil,
-  withRuns,
 } from './support';
 
 const ride = rideFor('a', corner(2, 2), corner(2, 8), 2, { isImmediate: true });
@@ -69,8 +68,8 @@ describe("a dispatcher's assignment", () => {
     const busy = runAt(2, corner(2, 0), { visits: [...fullVan, ...oneByOne(tomorrow)] });
     const fleet = fleetWith(ride, busy);
     const repair = repairFleet(withRuns(fleet, moveRide(fleet, 'a', 'van-2')));
-    expect(repair.runs.map(orderOf)).toEqual(['+full -full +a -a +tomorrow -tomorrow']);
-    expect(repair.delayedTripIds).toEqual(['a']);
+    expect(repair.map(orderOf)).toEqual(['+full -full +a -a +tomorrow -tomorrow']);
+    expect(findRide(repair[0], 'a').windowEnd).toBeGreaterThan(ride.windowEnd);
   });
 
   test.for([

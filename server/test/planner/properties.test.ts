@@ -10,12 +10,13 @@ import {
   withArrival,
   withBoarding,
   withoutRide,
+  withRuns,
 } from '../../src/offers/planner';
 import { randomEnds } from '../simulation/demand';
 import { seededRandom } from '../simulation/random';
 import { driveMs } from '../simulation/roads';
 import { generatedTown } from '../simulation/town';
-import { askFor, fleetOf, inMinutes, NOW, runAt, standingUntil, withRuns } from './support';
+import { askFor, fleetOf, inMinutes, NOW, runAt, standingUntil } from './support';
 
 const service = generatedTown(seededRandom(7), { stops: 120, sideMetres: 3500 });
 const SEEDED = { seed: 20270113, numRuns: 60 };
@@ -129,7 +130,7 @@ test('every promise holds in traffic from 20% faster to 20% slower, whoever canc
   fc.assert(
     fc.property(manyAsks, fc.uniqueArray(fc.nat(24)), (asks, cancelled) => {
       const fleet = bookAll(asks);
-      expect(repairFleet(fleet).runs).toEqual([]);
+      expect(repairFleet(fleet)).toEqual([]);
       for (const booked of fleet.runs) {
         const left = cancelled.reduce((run, index) => withoutRide(run, `trip-${index}`), booked);
         for (const run of [booked, left]) {
@@ -153,7 +154,7 @@ test('repairs and assignments lose no ride, overfill no van, and settle', () => 
         fleet = withRuns(fleet, moveRide(fleet, `trip-${trip}`, `van-${van}`) ?? []);
       }
       for (let tick = 0; tick < 4; tick += 1) {
-        fleet = withRuns(fleet, repairFleet(fleet).runs);
+        fleet = withRuns(fleet, repairFleet(fleet));
         expect(tripIdsIn(fleet.runs).sort()).toEqual(tripIdsIn(booked.runs).sort());
         fleet.runs.forEach(expectRoomForAll);
         const ended = fleet.runs.flatMap(({ visits }) =>
@@ -161,7 +162,7 @@ test('repairs and assignments lose no ride, overfill no van, and settle', () => 
         );
         expect(ended).toEqual([]);
       }
-      expect(repairFleet(fleet).runs).toEqual([]);
+      expect(repairFleet(fleet)).toEqual([]);
     }),
     SEEDED,
   );

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@rideshare/rules';
 import { describe, expect, test } from 'vitest';
 
-import { findRide, repairFleet } from '../../src/offers/planner';
+import { findRide, repairFleet, withRuns } from '../../src/offers/planner';
 import { corner } from '../support/test-service';
 import {
   dropoffOf,
@@ -13,12 +13,11 @@ import {
   rideFor,
   runAt,
   standingUntil,
-  withRuns,
 } from './support';
 
-const NOTHING = { runs: [], delayedTripIds: [] };
 const rideIn = (minutes, overrides) => rideFor('a', corner(2, 2), corner(2, 8), minutes, overrides);
-const holderOf = ({ runs }) => runs.find((run) => findRide(run, 'a'));
+const holderOf = (runs) => runs.find((run) => findRide(run, 'a'));
+const windowEndIn = (runs) => findRide(holderOf(runs), 'a').windowEnd;
 
 /** Repairs every five seconds while no van moves, and lists each change. */
 function standStill(start, minutes, silentIds = []) {
@@ -27,13 +26,12 @@ function standStill(start, minutes, silentIds = []) {
   for (let now = NOW; now <= inMinutes(minutes); now += 5 * SECOND) {
     fleet = standingUntil(fleet, now, silentIds);
     const repair = repairFleet(fleet);
-    fleet = withRuns(fleet, repair.runs);
-    expect(findRide(holderOf(fleet), 'a').windowEnd).toBeGreaterThan(now);
-    if (repair.runs.length === 0) continue;
-    changes.push([
-      holderOf(fleet).vehicle.id,
-      repair.delayedTripIds.length ? 'delayed' : 'in time',
-    ]);
+    const promised = windowEndIn(fleet.runs);
+    fleet = withRuns(fleet, repair);
+    expect(windowEndIn(fleet.runs)).toBeGreaterThan(now);
+    if (repair.length === 0) continue;
+    const outcome = windowEndIn(repair) > promised ? 'delayed' : 'in time';
+    changes.push([holderOf(repair).vehicle.id, outcome]);
   }
   return changes;
 }
@@ -45,18 +43,17 @@ describe('a late van', () => {
     const repair = repairFleet(fleetOf([late, runAt(2, corner(2, 2)), runAt(3, corner(3, 4))]));
     expect(holderOf(repair).vehicle.id).toBe('van-3');
     expect(findRide(holderOf(repair), 'a')).toMatchObject(findRide(late, 'a'));
-    expect(repair).toMatchObject({ runs: [{ visits: [] }, {}], delayedTripIds: [] });
+    expect(repair).toMatchObject([{ visits: [] }, {}]);
   });
 
   test('keeps the ride in a later window when no van can', () => {
     const fleet = fleetOf([late, runAt(3, corner(10, 9))]);
     const repair = repairFleet(fleet);
-    expect(repair.delayedTripIds).toEqual(['a']);
-    expect(findRide(repair.runs[0], 'a')).toMatchObject({
+    expect(findRide(repair[0], 'a')).toMatchObject({
       windowStart: inMinutes(9),
       windowEnd: inMinutes(19),
     });
-    expect(repairFleet(withRuns(fleet, repair.runs))).toEqual(NOTHING);
+    expect(repairFleet(withRuns(fleet, repair))).toEqual([]);
   });
 
   test('that is stuck moves the window in steps, not on every tick', () => {
@@ -78,7 +75,7 @@ describe('a late van', () => {
       boardedAt: inMinutes(-9),
     });
     const run = runAt(1, corner(2, 1), { visits: [dropoffOf(slow), ...oneByOne(rideIn(-7))] });
-    expect(repairFleet(fleetOf([run]))).toEqual(NOTHING);
+    expect(repairFleet(fleetOf([run]))).toEqual([]);
   });
 });
 
@@ -89,14 +86,14 @@ describe('a silent van', () => {
 
   test('loses its ride after five minutes, and not before', () => {
     const visits = oneByOne(rideIn(5));
-    expect(repairFleet(fleetOf([silentFor(299, visits), spare]))).toEqual(NOTHING);
+    expect(repairFleet(fleetOf([silentFor(299, visits), spare]))).toEqual([]);
     const repair = repairFleet(fleetOf([silentFor(300, visits), spare]));
-    expect(repair.runs.map(orderOf)).toEqual(['', '+a -a']);
+    expect(repair.map(orderOf)).toEqual(['', '+a -a']);
   });
 
   test('is not blamed for silence from before the server was listening', () => {
     const fleet = fleetOf([runAt(1, null, { visits: oneByOne(rideIn(5)) }), spare]);
-    expect(repairFleet({ ...fleet, listeningSince: inMinutes(-1) })).toEqual(NOTHING);
+    expect(repairFleet({ ...fleet, listeningSince: inMinutes(-1) })).toEqual([]);
   });
 
   test.for([
@@ -104,12 +101,13 @@ describe('a silent van', () => {
     ['it has reached', oneByOne(rideIn(-12, { arrivedAt: inMinutes(-8) }))],
     ['is on board', [dropoffOf(rideIn(-12, { boardedAt: inMinutes(-8) }))]],
   ])('keeps a ride that %s', ([, visits]) => {
-    expect(repairFleet(fleetOf([silentFor(400, visits), spare]))).toEqual(NOTHING);
+    expect(repairFleet(fleetOf([silentFor(400, visits), spare]))).toEqual([]);
   });
 
   test('gives up a ride that is due, even to a van that will be late', () => {
     const repair = repairFleet(fleetOf([silentFor(400, oneByOne(rideIn(-8))), spare]));
-    expect([holderOf(repair).vehicle.id, repair.delayedTripIds]).toEqual(['van-2', ['a']]);
+    expect(holderOf(repair).vehicle.id).toBe('van-2');
+    expect(windowEndIn(repair)).toBeGreaterThan(rideIn(-8).windowEnd);
   });
 
   test('with no van to take over never leaves a rider in a window that has ended', () => {
@@ -121,6 +119,6 @@ describe('a silent van', () => {
 test('a van that has left the service loses all its rides at once', () => {
   const visits = oneByOne(rideIn(5), rideFor('b', corner(0, 0), corner(5, 5), 3 * 24 * 60));
   const repair = repairFleet(fleetOf([runAt(1, null, { visits, capacity: 0 }), runAt(2, null)]));
-  expect(repair.runs.map(orderOf)).toEqual(['', '+a -a +b -b']);
-  expect(repair.delayedTripIds).toEqual([]);
+  expect(repair.map(orderOf)).toEqual(['', '+a -a +b -b']);
+  expect(repair[1].visits).toMatchObject(visits);
 });

@@ -1,6 +1,6 @@
 import { arrangementsFor, MINUTE } from '@rideshare/rules';
 
-import { placeRide, planOffers } from '../../src/offers/planner';
+import { placeRide, planOffers, withRuns } from '../../src/offers/planner';
 import { corner, testService, van } from '../support/test-service';
 
 /** A Wednesday, 10:00 in the test town. A block there takes about a minute to drive. */
@@ -19,11 +19,6 @@ export function runAt(number, place, { visits = [], heardAt = NOW, ...vehicle } 
 
 export function fleetOf(runs, now = NOW) {
   return { now, listeningSince: inMinutes(-60), travel: town.travel, runs };
-}
-
-export function withRuns(fleet, changed) {
-  const latest = (run) => changed.find(({ vehicle }) => vehicle.id === run.vehicle.id) ?? run;
-  return { ...fleet, runs: fleet.runs.map(latest) };
 }
 
 /** The same fleet later on. No van has moved, and all but the silent ones still report. */

@@ -6,6 +6,7 @@ import {
   planOffers,
   repairFleet,
   withoutRide,
+  withRuns,
 } from '../../src/offers/planner';
 import { randomRequests } from './demand';
 import { createDriver } from './driver';
@@ -40,7 +41,7 @@ export function simulateDay(service, { seed, traffic, requests = 400, breakdown 
   let agenda = trips.map((trip) => ({ at: trip.askedAt, act: () => ask(trip) }));
   const fleet = () => ({ now, listeningSince: trips[0].askedAt, travel: service.travel, runs });
   const replace = (changed) => {
-    runs = runs.map((run) => changed.find(({ vehicle }) => vehicle === run.vehicle) ?? run);
+    ({ runs } = withRuns(fleet(), changed));
   };
 
   function ask(trip) {
@@ -93,7 +94,7 @@ export function simulateDay(service, { seed, traffic, requests = 400, breakdown 
       const { lat, lon } = drivers[index].place();
       return { vehicle: run.vehicle, visits, position: { lat, lon, updatedAt: now } };
     });
-    replace(repairFleet(fleet()).runs);
+    replace(repairFleet(fleet()));
     const due = agenda.filter(({ at }) => at <= now);
     if (due.length > 0) agenda = agenda.filter(({ at }) => at > now);
     for (const { act } of due) act();

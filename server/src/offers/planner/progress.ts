@@ -1,6 +1,6 @@
 import { metresBetween, MINUTE } from '@rideshare/rules';
 
-import type { Ride, Run, Visit } from './types';
+import type { Fleet, Ride, Run, Visit } from './types';
 import { hasRoomFor } from './vehicles';
 import { isAwaited, isReached, loadAfter, loadOnBoard, placeOf } from './visits';
 
@@ -9,6 +9,13 @@ const DUE_SOON = 5 * MINUTE;
 
 export function findRide(run: Run, tripId: string): Ride | undefined {
   return run.visits.find(({ ride }) => ride.tripId === tripId)?.ride;
+}
+
+/** The fleet with some of its runs changed. Of two for one vehicle, the later stands. */
+export function withRuns(fleet: Fleet, changed: readonly Run[]): Fleet {
+  const latest = (run: Run): Run =>
+    changed.findLast(({ vehicle }) => vehicle.id === run.vehicle.id) ?? run;
+  return { ...fleet, runs: fleet.runs.map(latest) };
 }
 
 export function withoutRide(run: Run, tripId: string): Run {

@@ -1,10 +1,10 @@
 import { GIVE_UP_AFTER, MINUTE } from '@rideshare/rules';
 
 import { insertInto } from './assign';
-import { type Insertion, rideOf, runWith } from './insertion';
-import { findRide, withoutRide, withRideChanged } from './progress';
+import { type Insertion, runWith } from './insertion';
+import { findRide, withoutRide, withRideChanged, withRuns } from './progress';
 import { CAREFUL, dropoffUnderWay, type Step, TIGHT, timelineOf } from './timeline';
-import type { Fleet, Repair, Ride, Run } from './types';
+import type { Fleet, Ride, Run } from './types';
 import { hasDroppedOut, isReporting, isRetired } from './vehicles';
 import { isAwaited } from './visits';
 import {
@@ -93,39 +93,30 @@ function replan(fleet: Fleet, trouble: Trouble): Insertion | null {
   return insertInto(fleet, others, search, CAREFUL);
 }
 
-/** The runs that change, later ones replacing earlier ones, and the ride as it then stands. */
-function remedy(fleet: Fleet, trouble: Trouble): { runs: Run[]; ride: Ride } {
+/** The runs that change, later ones replacing earlier ones. */
+function remedy(fleet: Fleet, trouble: Trouble): Run[] {
   const { run, ride, expected } = trouble;
   const insertion = replan(fleet, trouble);
-  if (insertion) {
-    return { runs: [withoutRide(run, ride.tripId), runWith(insertion)], ride: rideOf(insertion) };
-  }
-  if (!isWindowLost(fleet, trouble)) return { runs: [], ride };
+  if (insertion) return [withoutRide(run, ride.tripId), runWith(insertion)];
+  if (!isWindowLost(fleet, trouble)) return [];
   // The new window opens a little early, so that a vehicle that makes up time need not wait.
   const windowStart = floorToMinute(expected - windowLengthOf(ride) / 5);
-  const delayed = { ...withWindowFrom(ride, windowStart), wasDelayed: true };
-  return { runs: [withRideChanged(run, delayed)], ride: delayed };
+  return [withRideChanged(run, { ...withWindowFrom(ride, windowStart), wasDelayed: true })];
 }
 
-/** Plans again the rides that their vehicles will miss, those due soonest first. */
-export function repairFleet(fleet: Fleet): Repair {
+/** Plans again the rides that their vehicles will miss, soonest first. Gives the changed runs. */
+export function repairFleet(fleet: Fleet): Run[] {
   const tripIds = fleet.runs
     .flatMap((run) => troublesIn(fleet, run))
     .sort((a, b) => a.ride.windowEnd - b.ride.windowEnd)
     .map(({ ride }) => ride.tripId);
 
   let current = fleet;
-  const delayedTripIds: string[] = [];
   for (const tripId of tripIds) {
     // Moving one ride off a late vehicle often puts the next one right.
     const run = current.runs.find((candidate) => findRide(candidate, tripId));
     const trouble = run && troublesIn(current, run).find(({ ride }) => ride.tripId === tripId);
-    if (!trouble) continue;
-    const { runs, ride } = remedy(current, trouble);
-    if (ride.windowEnd !== trouble.ride.windowEnd) delayedTripIds.push(tripId);
-    const latestOf = (old: Run): Run =>
-      runs.findLast(({ vehicle }) => vehicle.id === old.vehicle.id) ?? old;
-    current = { ...current, runs: current.runs.map(latestOf) };
+    if (trouble) current = withRuns(current, remedy(current, trouble));
   }
-  return { runs: current.runs.filter((run, index) => run !== fleet.runs[index]), delayedTripIds };
+  return current.runs.filter((run, index) => run !== fleet.runs[index]);
 }

@@ -76,10 +76,3 @@ export type PlannedOffer = {
   dropoffWalkMinutes: number;
   reasons: OfferReason[];
 };
-
-export type Repair = {
-  /** Only the runs that changed. */
-  runs: Run[];
-  /** Rides whose window no vehicle can keep. The runs above hold their new windows. */
-  delayedTripIds: string[];
-};
