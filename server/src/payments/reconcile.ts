@@ -89,12 +89,16 @@ export async function reconcile(context: Context, since: number): Promise<Reconc
       ),
     )
     .orderBy(payments.updatedAt);
-  const compared = await pLimit(LOOKUPS_AT_ONCE).map(ours, (one) => compare(context, one));
+  const limit = pLimit(LOOKUPS_AT_ONCE);
+  const compared = await limit.map(ours, (one) => compare(context, one));
   const differences = compared.flat();
 
   const known = new Set(ours.flatMap(({ holds }) => holds.map(({ id }) => id)));
   const strangers = listed.filter(({ id, state }) => !known.has(id) && !SPENT.includes(state));
-  for (const theirs of strangers) {
+  // The list may be behind, and shows no refunds.
+  const current = await limit.map(strangers, ({ id }) => context.processor.findHold(id));
+  for (const theirs of current) {
+    if (!theirs || [...SPENT, 'refunded'].includes(theirs.state)) continue;
     differences.push({ kind: 'unknown', holdId: theirs.id, tripId: null, ours: null, theirs });
   }
   return { holdsChecked: known.size + strangers.length, differences };

@@ -4,11 +4,12 @@ import fastify from 'fastify';
 import { z } from 'zod';
 
 const HOLD_LIFETIME = 5 * 24 * 3600 * 1000;
-const CANCELLABLE = [
-  'requires_payment_method',
-  'requires_confirmation',
-  'requires_customer_action',
-  'requires_capture',
+const NOT_CANCELLABLE = [
+  'failed',
+  'succeeded',
+  'cancelled',
+  'processing',
+  'requires_merchant_action',
 ];
 
 /** What a hold on each kind of card becomes. A slow bank authorises when it is next asked. */
@@ -17,6 +18,7 @@ const STATUS_BY_CARD = {
   declining: 'failed',
   challenging: 'requires_customer_action',
   slow: 'processing',
+  blocked: 'failed',
 };
 
 // Hyperswitch refuses fields that it does not know, and so do these.
@@ -39,6 +41,7 @@ const createShape = z.union([
     ...common,
     amount: z.int().positive(),
     capture_method: z.literal('manual'),
+    authentication_type: z.literal('no_three_ds'),
     confirm: z.literal(true),
     off_session: z.literal(true),
     recurring_details: z.strictObject({ type: z.literal('payment_method_id'), data: z.string() }),
@@ -56,17 +59,20 @@ function refuse(statusCode, code) {
 
 /**
  * The part of Hyperswitch's v1 API that the adapter uses, with its statuses and error codes, on
- * loopback. It was written from the same reference as the adapter, so it shows that the adapter
+ * loopback. It follows Hyperswitch's source of September 2025, so it shows that the adapter
  * handles each answer, not that a real instance gives them.
  */
 export async function startFakeHyperswitch(clock = Date) {
   const apiKey = `test_${randomUUID()}`;
   const payments = new Map();
+  const refunds = new Map();
   const cards = new Map();
   const redacted = new Set();
   const received = [];
   const app = fastify({ forceCloseConnections: true });
-  const fake = { apiKey, received, cards, beforeAnswer: null };
+  /** Ids of payments that the acquirer has captured, though Hyperswitch has yet to learn it. */
+  const capturedUnseen = new Set();
+  const fake = { apiKey, received, cards, capturedUnseen, beforeAnswer: null };
 
   const find = (collection, id) => collection.get(id) ?? refuse(404, 'HE_02');
   const hasLapsed = (payment) => clock.now() >= Date.parse(payment.created) + HOLD_LIFETIME;
@@ -88,6 +94,7 @@ export async function startFakeHyperswitch(clock = Date) {
   app.post('/payments', async ({ body }) => {
     const order = createShape.parse(body);
     const { payment_id, amount, customer_id, return_url } = order;
+    if (![undefined, 'pro_test'].includes(order.profile_id)) refuse(404, 'HE_02');
     if (payments.has(payment_id)) refuse(400, 'HE_01');
     const created = new Date(clock.now()).toISOString();
     const payment = { payment_id, amount, customer_id, return_url, created, refunds: null };
@@ -96,10 +103,11 @@ export async function startFakeHyperswitch(clock = Date) {
       payment.payment_link = { link: `${fake.url}/payment_link/merchant/${payment_id}?locale=en` };
     } else {
       const card = find(cards, order.recurring_details.data);
-      if (card.customer_id !== customer_id) refuse(404, 'HE_02');
+      if (card.customer_id !== customer_id) refuse(400, 'IR_16');
       payment.status = STATUS_BY_CARD[card.kind];
     }
     payments.set(payment_id, payment);
+    if (cards.get(order.recurring_details?.data)?.kind === 'blocked') refuse(200, 'HE_03');
     return payment;
   });
 
@@ -115,27 +123,37 @@ export async function startFakeHyperswitch(clock = Date) {
     const payment = find(payments, params.id);
     if (query.force_sync !== 'true') return payment;
     if (payment.status === 'processing') payment.status = 'requires_capture';
-    if (payment.status === 'requires_capture' && hasLapsed(payment)) payment.status = 'expired';
+    if (payment.status !== 'requires_capture') return payment;
+    if (capturedUnseen.has(params.id)) payment.status = 'succeeded';
+    else if (hasLapsed(payment)) payment.status = 'expired';
     return payment;
   });
 
   app.post('/payments/:id/capture', async ({ params }) => {
     const payment = findIn(['requires_capture'], params.id);
-    return Object.assign(payment, { status: hasLapsed(payment) ? 'expired' : 'succeeded' });
+    const doesAcquirerRefuse = hasLapsed(payment) || capturedUnseen.has(params.id);
+    return Object.assign(payment, { status: doesAcquirerRefuse ? 'failed' : 'succeeded' });
   });
 
-  app.post('/payments/:id/cancel', async ({ params, body: { cancellation_reason } }) =>
-    Object.assign(findIn(CANCELLABLE, params.id), { status: 'cancelled', cancellation_reason }),
-  );
+  app.post('/payments/:id/cancel', async ({ params, body: { cancellation_reason } }) => {
+    const payment = find(payments, params.id);
+    if (NOT_CANCELLABLE.includes(payment.status)) refuse(400, 'IR_16');
+    const status = capturedUnseen.has(params.id) ? 'failed' : 'cancelled';
+    return Object.assign(payment, { status, cancellation_reason });
+  });
 
   app.post('/refunds', async ({ body }) => {
     const { payment_id, refund_id } = refundShape.parse(body);
     const payment = findIn(['succeeded'], payment_id);
-    if (payment.refunds)
-      refuse(400, payment.refunds[0].refund_id === refund_id ? 'HE_01' : 'IR_13');
-    payment.refunds = [{ refund_id, payment_id, amount: payment.amount, status: 'succeeded' }];
+    if (payment.refunds) refuse(400, 'IR_13');
+    payment.refunds = [{ refund_id, payment_id, amount: payment.amount, status: 'pending' }];
+    refunds.set(refund_id, payment.refunds[0]);
     return payment.refunds[0];
   });
+
+  app.get('/refunds/:id', async ({ params }) =>
+    Object.assign(find(refunds, params.id), { status: 'succeeded' }),
+  );
 
   app.get('/payment_methods/:id', async ({ params }) => find(cards, params.id));
 

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { errorShape } from './shapes';
 
-/** The object does not exist. A wrong address is a 404 too, but with another code. */
+/** Some object does not exist: it may be the business profile. A wrong address has another code. */
 export const NOT_FOUND = 'HE_02';
 
 /** Hyperswitch understood the call and said no. Only the code is kept, as the text may quote input. */
@@ -30,12 +30,14 @@ export function createClient(url: string, apiKey: string, signal: AbortSignal): 
       redirect: 'error',
       signal,
     });
-    if (response.ok) return shape.parse(await response.json());
-    if ([400, 404, 422].includes(response.status)) {
-      throw new Refused(errorShape.parse(await response.json()).error.code);
+    if (!response.ok && ![400, 404, 422].includes(response.status)) {
+      await response.body?.cancel();
+      throw new Error(`Hyperswitch answered ${response.status}`);
     }
-    await response.body?.cancel();
-    throw new Error(`Hyperswitch answered ${response.status}`);
+    const answer: unknown = await response.json();
+    // A card on the merchant's blocklist is refused with status 200.
+    if (response.ok && !errorShape.safeParse(answer).success) return shape.parse(answer);
+    throw new Refused(errorShape.parse(answer).error.code);
   };
 }
 

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { newProcessorId } from '../ids';
-import { type CardProcessor, PROCESSOR_DEADLINE, type ProcessorCard } from '../processor';
+import { type CardProcessor, PROCESSOR_DEADLINE } from '../processor';
+import { claimCard } from './cards';
 import { type Call, createClient, NOT_FOUND, unless } from './client';
-import { authorise, cancel, capture, listHolds, readPayment, refund, toHold } from './holds';
-import { paymentLinkShape, savedCardShape } from './shapes';
+import { authorise, cancel, capture, refund } from './holds';
+import { listHolds, readPayment, toHold } from './payments';
+import { paymentLinkShape } from './shapes';
 
 export type HyperswitchSettings = {
   /** The operator's own instance. There is no default, so that nothing goes to a hosted one. */
@@ -16,29 +18,6 @@ export type HyperswitchSettings = {
 };
 
 const ALREADY_REDACTED = 'IR_11';
-
-/** The token is the id of the zero-amount payment that saved the card. */
-async function claimCard(
-  call: Call,
-  customerId: string,
-  token: string,
-): Promise<ProcessorCard | null> {
-  if (!/^tok_[0-9a-f]{26}$/.test(token)) return null;
-  const setup = await unless([NOT_FOUND], readPayment(call, token));
-  const reference = setup?.payment_method_id;
-  if (!reference || setup.customer_id !== customerId || setup.status !== 'succeeded') return null;
-
-  const path = `/payment_methods/${encodeURIComponent(reference)}`;
-  const card = (await unless([NOT_FOUND], call('GET', path, savedCardShape)))?.card;
-  if (!card) return null;
-  return {
-    reference,
-    brand: card.card_network ?? card.scheme ?? 'Card',
-    last4: card.last4_digits,
-    expMonth: card.expiry_month,
-    expYear: 2000 + (card.expiry_year % 100),
-  };
-}
 
 /** Written from Hyperswitch's published v1 API. It has not been run against a live instance. */
 export function createHyperswitch(settings: HyperswitchSettings): CardProcessor {

@@ -9,7 +9,9 @@ export const paymentShape = z.object({
   customer_id: z.string().nullish(),
   payment_method_id: z.string().nullish(),
   cancellation_reason: z.string().nullish(),
-  refunds: z.array(z.object({ amount: z.int(), status: z.string() })).nullish(),
+  refunds: z
+    .array(z.object({ refund_id: z.string(), amount: z.int(), status: z.string() }))
+    .nullish(),
 });
 export type HyperswitchPayment = z.infer<typeof paymentShape>;
 
@@ -18,6 +20,7 @@ export const paymentListShape = z.object({ data: z.array(paymentShape) });
 export const paymentLinkShape = z.object({ payment_link: z.object({ link: z.url() }) });
 
 export const savedCardShape = z.object({
+  customer_id: z.string().nullish(),
   card: z
     .object({
       card_network: z.string().nullish(),
@@ -29,5 +32,7 @@ export const savedCardShape = z.object({
     })
     .nullish(),
 });
+
+export type SavedCard = z.infer<typeof savedCardShape>;
 
 export const errorShape = z.object({ error: z.object({ code: z.string() }) });
