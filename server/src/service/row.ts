@@ -14,6 +14,10 @@ export class Row {
     return `${this.file}, row ${this.number}`;
   }
 
+  has(column: string): boolean {
+    return this.columns.has(column);
+  }
+
   get(column: string): string {
     return this.cells[this.columns.get(column) ?? this.cells.length]?.trim() ?? '';
   }

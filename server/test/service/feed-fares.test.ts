@@ -69,3 +69,47 @@ test("a paratransit fare may equal the feed's fare but not exceed it", async () 
     'paratransitFareCents: 116 is above the flat fare of 115',
   );
 });
+
+const legRules = table('network_id,fare_product_id,from_area_id,from_timeframe_group_id');
+const products = table('fare_product_id,amount,currency,rider_category_id,fare_media_id');
+const FARES_V2 = {
+  'fare_attributes.txt': null,
+  'routes.txt': 'route_id,network_id\nflex,vans\nbus,buses\n',
+  'fare_products.txt': products('low,1.00,USD', 'high,3.00,USD'),
+  'fare_leg_rules.txt': legRules('vans,high', 'buses,low', ',low'),
+};
+
+test.each([
+  ['its network', {}],
+  ['the rule for all other networks', { 'fare_leg_rules.txt': legRules('buses,low', ',high') }],
+  [
+    'route_networks.txt',
+    { 'routes.txt': 'route_id\nflex', 'route_networks.txt': 'network_id,route_id\nvans,flex' },
+  ],
+  [
+    'the default rider category',
+    {
+      'rider_categories.txt': 'rider_category_id,is_default_fare_category\nadult,1\nsenior,0',
+      'fare_products.txt': products('high,1.50,USD,senior', 'high,3.00,USD,adult'),
+    },
+  ],
+])('takes a Fares v2 price by %s', async (_, changes) => {
+  expect((await loadFeed({ ...FARES_V2, ...changes })).zone.flatFareCents).toBe(300);
+});
+
+test.each([
+  ["only another network's price", 'fare_leg_rules.txt', legRules('buses,low')],
+  ['a price for only one area', 'fare_leg_rules.txt', legRules('vans,low,downtown', ',low')],
+  ['a peak price', 'fare_leg_rules.txt', legRules('vans,low', 'vans,high,,peak')],
+  [
+    'prices ranked by priority',
+    'fare_leg_rules.txt',
+    table('network_id,fare_product_id,rule_priority')('vans,high,', ',low,1'),
+  ],
+  ['cash and card prices', 'fare_products.txt', products('high,3,USD,,cash', 'high,2,USD,,card')],
+  ['only a reduced price', 'fare_products.txt', products('high,1.50,USD,senior')],
+  ['a negative price', 'fare_products.txt', products('high,-1.00,USD')],
+  ['no products', 'fare_products.txt', null],
+])('asks for the fare when Fares v2 has %s', async (_, name, content) => {
+  expect(await refusalOf(loadFeed({ ...FARES_V2, [name]: content }))).toMatch('"flatFareCents"');
+});

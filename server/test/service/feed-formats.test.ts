@@ -47,6 +47,12 @@ test('a feed gives the zone, stops, timezone, hours, fare and phone', async () =
   expect(service.warnings).toEqual([]);
 });
 
+test('a zone that stops.txt lists under a type of its own is no stop', async () => {
+  const listed = table('stop_id,stop_name,stop_lat,stop_lon,location_type');
+  const service = await loadFeed({ 'stops.txt': listed('west,,,,101', 'a,Oak,41.003,-89.995,0') });
+  expect(service.stops).toMatchObject([{ id: 'a' }]);
+});
+
 test.each([
   ['a zone in stop_id', `stop_id,${WINDOW}`, 'west', {}],
   [

@@ -1,4 +1,5 @@
 import { type Feature, featuresOf } from '../geojson';
+import type { Row } from '../row';
 import { quoted, ServiceError } from '../service-error';
 import type { Feed } from './feed';
 
@@ -36,6 +37,13 @@ export async function readAreas(feed: Feed): Promise<Areas> {
     });
   }
   return { zones: await readZones(feed), groups };
+}
+
+/** Some producers list each zone and group in `stops.txt` too, under a `location_type` of their own. */
+export async function readStopRows(feed: Feed, { zones, groups }: Areas): Promise<Row[]> {
+  const isArea = (id: string): boolean => zones.has(id) || groups.has(id);
+  const rows = await feed.rows('stops.txt', ['stop_id']);
+  return rows.filter((row) => row.get('stop_lat') !== '' || !isArea(row.get('stop_id')));
 }
 
 /** The zones or stops that an id stands for: a group's members, or else just itself. */

@@ -11,6 +11,11 @@ import type { Feed } from './feed';
 import { mergeIntervals } from './spans';
 import type { PickupWindow } from './windows';
 
+/** The ids that `locations` can choose from. */
+function nameAreas({ zones, groups }: Areas): string {
+  return someOf([...zones.keys(), ...groups.keys()], 20) || 'none';
+}
+
 /** The ids of the zones that make up the service or, in a feed that draws none, of the stops. */
 export function choosePlaces(
   file: ServiceFile,
@@ -22,12 +27,11 @@ export function choosePlaces(
     const zones = withHours.filter((id) => areas.zones.has(id));
     return new Set(zones.length > 0 ? zones : withHours);
   }
-  const known = [...areas.zones.keys(), ...areas.groups.keys()];
-  const unknown = file.locations.find((id) => !known.includes(id));
+  const unknown = file.locations.find((id) => !areas.zones.has(id) && !areas.groups.has(id));
   if (unknown === undefined) return new Set(file.locations.flatMap((id) => membersOf(areas, id)));
   throw new ServiceError(
     `${file.path}, locations`,
-    `the feed has no zone or group ${quoted(unknown)}; it has ${someOf(known, 12) || 'none'}`,
+    `the feed has no zone or group ${quoted(unknown)}; it has ${nameAreas(areas)}`,
   );
 }
 
@@ -62,7 +66,11 @@ export async function outlinePlaces(
 }
 
 /** A service has one set of hours, so merging zones can open one earlier than the feed does. */
-export function unevenHoursWarnings(placeIds: Set<string>, windows: PickupWindow[]): string[] {
+export function unevenHoursWarnings(
+  areas: Areas,
+  placeIds: Set<string>,
+  windows: PickupWindow[],
+): string[] {
   const serviceIds = [...new Set(windows.map(({ serviceId }) => serviceId))];
   const hoursOf = (some: PickupWindow[]): string =>
     JSON.stringify(
@@ -74,6 +82,6 @@ export function unevenHoursWarnings(placeIds: Set<string>, windows: PickupWindow
   );
   if (shorter.length === 0) return [];
   return [
-    `The feed gives shorter hours to ${someOf(shorter)}, but the whole zone is open whenever any part is. Choose zones with "locations".`,
+    `The feed gives shorter hours to ${someOf(shorter)}, but the whole zone is open whenever any part is. Set "locations" to some of ${nameAreas(areas)}.`,
   ];
 }

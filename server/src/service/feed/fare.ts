@@ -1,22 +1,11 @@
 import type { Row } from '../row';
 import { quoted, ServiceError } from '../service-error';
 import type { Feed } from './feed';
+import { readLegFare } from './leg-fare';
+import { ASK, centsOf, onlyPrice } from './prices';
 
 /** One route in one zone. `fareZones` are the `zone_id`s that a ride there can touch. */
 export type Ride = { routeId: string; agencyId: string; fareZones: Set<string> };
-
-const ASK = 'state "flatFareCents" in the service file';
-
-/** Read from the digits, since 1.15 × 100 is not 115 in floating point. */
-function centsOf(fare: Row): number {
-  if (fare.get('currency_type').toUpperCase() !== 'USD') {
-    throw fare.refusal('currency_type', `USD, or else ${ASK}`);
-  }
-  const [, dollars, cents = ''] =
-    /^(?=\.?\d)(\d{0,3})(?:\.(\d{0,2})0*)?$/.exec(fare.require('price')) ?? [];
-  if (dollars === undefined) throw fare.refusal('price', `dollars and cents, or else ${ASK}`);
-  return Number(dollars + cents.padEnd(2, '0'));
-}
 
 function isRuleFor(rule: Row, ride: Ride): boolean {
   return (
@@ -27,18 +16,16 @@ function isRuleFor(rule: Row, ride: Ride): boolean {
   );
 }
 
-/** The one price that the feed gives for every ride. Anything less certain is refused. */
+/** The feed's flat fare: from Fares v1 or, in a feed without that, from Fares v2. */
 export async function readFare(feed: Feed, rides: Ride[]): Promise<number> {
   const fares = await feed.rows('fare_attributes.txt', ['fare_id', 'price', 'currency_type']);
+  if (fares.length === 0 && feed.has('fare_leg_rules.txt')) {
+    return readLegFare(feed, new Set(rides.map(({ routeId }) => routeId)));
+  }
   const rules = await feed.rows('fare_rules.txt', ['fare_id']);
   const ruledIds = new Set(rules.map((rule) => rule.get('fare_id')));
   const where = feed.pathOf('fare_attributes.txt');
-  if (fares.length === 0 || rides.length === 0) {
-    throw new ServiceError(
-      where,
-      `the feed gives no fare for the zone; ${ASK} (0 if rides are free)`,
-    );
-  }
+  if (fares.length === 0) return onlyPrice(where, []);
 
   const prices = rides.flatMap((ride) => {
     const matchedIds = new Set(
@@ -49,14 +36,9 @@ export async function readFare(feed: Feed, rides: Ride[]): Promise<number> {
         (matchedIds.has(fare.get('fare_id')) || !ruledIds.has(fare.get('fare_id'))) &&
         (ride.agencyId === '' || ['', ride.agencyId].includes(fare.get('agency_id'))),
     );
-    if (applicable.length > 0) return applicable.map(centsOf);
+    if (applicable.length > 0)
+      return applicable.map((fare) => centsOf(fare, 'price', 'currency_type'));
     throw new ServiceError(where, `no fare applies to route ${quoted(ride.routeId)}; ${ASK}`);
   });
-
-  const [price, ...others] = new Set(prices.sort((a, b) => a - b));
-  if (price !== undefined && others.length === 0) return price;
-  throw new ServiceError(
-    where,
-    `the zone has fares of ${[price, ...others].join(', ')} cents; ${ASK}`,
-  );
+  return onlyPrice(where, prices);
 }

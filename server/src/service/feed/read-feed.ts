@@ -7,7 +7,7 @@ import { type ListedStop, stopsOfRows } from '../stop-rows';
 import { timezoneShape } from '../timezone';
 import { outsideWarnings } from '../warnings';
 import type { ZoneFacts } from '../zone';
-import { type Areas, readAreas } from './areas';
+import { type Areas, readAreas, readStopRows } from './areas';
 import { noticeWarnings } from './booking-notice';
 import { readCalendars } from './calendars';
 import { choosePlaces, outlinePlaces, unevenHoursWarnings } from './coverage';
@@ -26,7 +26,7 @@ function calendarWarnings(schedule: Schedule | null, file: ServiceFile, today: s
   const { firstDate, lastDate } = schedule;
   const after = file.serviceHours
     ? 'The service file states the hours, but the feed has no holidays past that date.'
-    : 'The hours in force on that date carry on, with no holidays.';
+    : 'The hours in force on that date carry on, with no holidays. Check them, or state "serviceHours".';
   if (lastDate < today) return [`The feed's calendar expired on ${lastDate}. ${after}`];
   if (lastDate < addDaysToDate(today, EXPIRY_NOTICE_DAYS)) {
     return [`The feed's calendar ends on ${lastDate}. ${after}`];
@@ -73,7 +73,7 @@ export async function readFeed(
   now: number,
 ): Promise<FeedReading> {
   const areas = await readAreas(feed);
-  const stopRows = await feed.rows('stops.txt', ['stop_id']);
+  const stopRows = await readStopRows(feed, areas);
   const allStops = stopsOfRows(stopRows, 'bus');
   const served = await readWindows(feed, areas, new Set(stopRows.map((row) => row.get('stop_id'))));
   const placeIds = choosePlaces(file, areas, served.windows);
@@ -109,7 +109,7 @@ export async function readFeed(
     warnings: [
       ...warnings,
       ...calendarWarnings(schedule, file, today),
-      ...(file.serviceHours ? [] : unevenHoursWarnings(placeIds, windows)),
+      ...(file.serviceHours ? [] : unevenHoursWarnings(areas, placeIds, windows)),
       ...new Set(operator.bookingRules.flatMap((rule) => noticeWarnings(rule, file))),
       ...outsideWarnings('that the feed serves', leftOut),
     ],
