@@ -2,24 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { metresBetween } from '@rideshare/rules';
 
-/** `get(path)`, `post(path, body)` and so on resolve to the body, and throw on any refusal. */
-function createClient(url, token) {
-  const call = (method) => async (path, body) => {
-    const response = await fetch(url + path, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body && { 'content-type': 'application/json' }),
-      },
-      body: body && JSON.stringify(body),
-    });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-    return text ? JSON.parse(text) : undefined;
-  };
-  const methods = ['get', 'post', 'put', 'patch', 'delete'];
-  return Object.fromEntries(methods.map((method) => [method, call(method.toUpperCase())]));
-}
+import { httpClient, strict } from '../../test/shared/api-client';
+import { bookFirstOffer, TEST_PROFILE } from '../../test/shared/rider-calls';
 
 /** Two step-free stops with names of their own: one in the middle of the service, one 1.5 km off. */
 function pickEnds(stops) {
@@ -35,29 +19,29 @@ function pickEnds(stops) {
 
 /** Everything that a test does to a running stand-in from outside the app. */
 export function createBackend(url) {
-  const api = createClient(url);
-  const dispatch = createClient(url, 'stand-in');
+  const clientFor = (token) => strict(httpClient(url, token));
+  const api = clientFor();
+  const dispatch = clientFor('stand-in');
 
   /**
    * A rider with a profile and a card, and a client that calls the API as them. `card: null` adds
-   * none; `isApproved` makes an approved paratransit rider; other keys go into the profile.
+   * none; `isApproved` makes an approved paratransit rider; `hasProfile: false` leaves the profile
+   * to be set up; other keys go into it.
    */
   async function addRider({
     email = `${randomUUID()}@example.org`,
     card = 'tok_visa',
     isApproved = false,
+    hasProfile = true,
     expires,
     ...profile
   } = {}) {
     const { token } = await api.post('/_standin/sign-in', { email });
-    const client = createClient(url, token);
-    const { id } = await client.put('/riders/me', {
-      firstName: 'Sample',
-      phone: '+12025550134',
-      accessibilityNeeds: [],
-      ...(isApproved && { paratransitId: 'SAMPLE-1' }),
-      ...profile,
-    });
+    const client = clientFor(token);
+    const paratransitId = isApproved ? 'SAMPLE-1' : undefined;
+    const { id } = await (hasProfile
+      ? client.put('/riders/me', { ...TEST_PROFILE, paratransitId, ...profile })
+      : client.get('/riders/me'));
     if (card) await client.post('/payment-methods', { token: card });
     if (isApproved)
       await dispatch.put(`/dispatch/paratransit/${id}`, { state: 'approved', expires });
@@ -68,23 +52,12 @@ export function createBackend(url) {
     async function book({ from, to, requestedTime, ...request } = {}) {
       const usual = await ends();
       const [origin, destination] = [from ?? usual.from, to ?? usual.to];
-      const { id: requestId } = await client.post('/requests', {
-        originLat: origin.lat,
-        originLon: origin.lon,
-        originLabel: origin.name,
-        destLat: destination.lat,
-        destLon: destination.lon,
-        destLabel: destination.name,
-        passengers: 1,
-        mode: requestedTime ? 'scheduled' : 'now',
-        requestedTime: requestedTime && new Date(requestedTime).toISOString(),
-        ...request,
-      });
-      const [offer] = await client.get(`/requests/${requestId}/proposals`);
-      return client.post('/trips', { proposalId: offer.id });
+      const labels = { originLabel: origin.name, destLabel: destination.name };
+      const ride = { from: origin, to: destination, at: requestedTime };
+      return bookFirstOffer(client, { ...ride, ...labels, ...request });
     }
 
-    return { ...client, id, email, token, ends, book };
+    return { ...client, id, email, token, hasProfile, ends, book };
   }
 
   const moveClock = async (move) => Date.parse((await api.post('/_standin/clock', move)).now);

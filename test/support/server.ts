@@ -1,5 +1,5 @@
-import axios from 'axios';
-
+import { createBackend } from '../../e2e/support/backend';
+import { bookFirstOffer } from '../shared/rider-calls';
 import { network } from './network';
 
 export const STOPS = {
@@ -10,64 +10,30 @@ export const STOPS = {
 };
 
 /** Goes round the app's network, so it works while the app is offline. */
-function caller(token) {
-  return async (method, url, data) => {
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const request = { baseURL: network.serverUrl, method, url, data, headers, proxy: false };
-    const answer = await axios({ ...request, validateStatus: null });
-    if (answer.status < 400) return answer.data;
-    throw new Error(`${method} ${url}: ${answer.status} ${JSON.stringify(answer.data)}`);
-  };
-}
-
-const call = caller(null);
+const backend = createBackend(network.serverUrl);
 
 export const server = {
-  control: (name, body = {}) => call('POST', `/_standin/${name}`, body),
-  advance: (advanceSeconds) => server.control('clock', { advanceSeconds }),
-  now: async () => Date.parse((await server.advance(0)).now),
-  ledger: () => call('GET', '/_standin/payments'),
-  dispatch: caller('stand-in'),
-  tripEvent: (trip, type, more = {}) =>
-    server.dispatch('POST', `/dispatch/trips/${trip.id}/events`, { type, ...more }),
+  control: (name, body = {}) => backend.api.post(`/_standin/${name}`, body),
+  advance: backend.advance,
+  now: backend.now,
+  ledger: backend.payments,
+  dispatch: backend.dispatch.send,
+  tripEvent: (trip, type, details) => backend.tripEvent(trip.id, type, details),
 };
 
-/** `profile: null` leaves it to be set up, and `card: null` adds none. */
-export async function createRider({
-  email = 'rider@example.org',
-  profile = {},
-  card = 'tok_visa',
-  isApproved = false,
-} = {}) {
-  const { token } = await server.control('sign-in', { email });
-  const api = caller(token);
-  if (profile) {
-    const usual = { firstName: 'Sample', phone: '+12025550134', accessibilityNeeds: [] };
-    const paratransitId = isApproved ? 'TEST-1' : undefined;
-    await api('PUT', '/riders/me', { ...usual, paratransitId, ...profile });
-  }
-  if (card) await api('POST', '/payment-methods', { token: card });
-  const { id } = await api('GET', '/riders/me');
-  if (isApproved)
-    await server.dispatch('PUT', `/dispatch/paratransit/${id}`, { state: 'approved' });
-  return { id, token, email, hasProfile: Boolean(profile), api };
+/** `profile: null` leaves it to be set up. The other keys are those of the backend's `addRider`. */
+export async function createRider({ email = 'rider@example.org', profile = {}, ...rest } = {}) {
+  const rider = await backend.addRider({
+    email,
+    hasProfile: Boolean(profile),
+    ...rest,
+    ...profile,
+  });
+  return { ...rider, api: rider.send };
 }
 
 /** Books the first offer: for now, or for `inMinutes` from the server's now. */
-export async function bookTrip(
-  rider,
-  { from = STOPS.library, to = STOPS.hospital, inMinutes, ...more } = {},
-) {
-  const when = inMinutes
-    ? { mode: 'scheduled', requestedTime: new Date((await server.now()) + inMinutes * 60_000) }
-    : { mode: 'now' };
-  const ends = { originLat: from.lat, originLon: from.lon, destLat: to.lat, destLon: to.lon };
-  const request = await rider.api('POST', '/requests', {
-    ...ends,
-    passengers: 1,
-    ...when,
-    ...more,
-  });
-  const [offer] = await rider.api('GET', `/requests/${request.id}/proposals`);
-  return rider.api('POST', '/trips', { proposalId: offer.id });
+export async function bookTrip(rider, { inMinutes, ...ride } = {}) {
+  const at = inMinutes && (await server.now()) + inMinutes * 60_000;
+  return bookFirstOffer(rider, { from: STOPS.library, to: STOPS.hospital, at, ...ride });
 }

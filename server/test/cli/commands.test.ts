@@ -7,8 +7,11 @@ import { MINUTE } from '@rideshare/rules';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { createBackend } from '../../../e2e/support/backend';
+import { httpClient, strict } from '../../../test/shared/api-client';
+import { bookFirstOffer } from '../../../test/shared/rider-calls';
+import { writeSampleService } from '../../../test/shared/sample-service';
 import { bundledCommand } from '../support/command';
-import { clientFor, signInThroughPage, writeService } from '../support/production';
+import { signInThroughPage } from '../support/sign-in-page';
 
 const { cwd, run, start } = bundledCommand();
 
@@ -59,7 +62,7 @@ describe('serve', () => {
   });
 
   test('needs no card processor for free rides, and repeats no malformed secret', async () => {
-    const service = writeService(cwd, { flatFareCents: 0, paratransitFareCents: 0 });
+    const service = writeSampleService(cwd, { flatFareCents: 0, paratransitFareCents: 0 });
     const result = await run(['serve', '--service', service], {
       DATABASE_URL: 'mysql://user:hunter2@127.0.0.1/rides',
       PUBLIC_URL: 'https://ride.example.org/app',
@@ -82,17 +85,17 @@ test('stand-in prints the port that it chose, and ends cleanly', async () => {
 
 test('demo speeds a ride up, keeps it and the time through a kill, and locks its folder', async () => {
   const first = await start(['demo', '--port', '0', '--speed', '60']);
-  expect((await clientFor(first.url).post('/_standin/clock', { advanceSeconds: 1 })).status).toBe(
+  expect((await httpClient(first.url).post('/_standin/clock', { advanceSeconds: 1 })).status).toBe(
     404,
   );
-  expect((await clientFor(first.url, 'stand-in').get('/dispatch/runs')).status).toBe(401);
+  expect((await httpClient(first.url, 'stand-in').get('/dispatch/runs')).status).toBe(401);
   const token = await signInThroughPage(first.url, { step: 'sample' });
-  const before = clientFor(first.url, token);
+  const before = httpClient(first.url, token);
   const stops = (await before.get('/stops')).body;
   const [from, to] = ['Transit Center', 'Public Library'].map((wanted) =>
     stops.find(({ name }) => name === wanted),
   );
-  const { body: trip } = await before.book({ from, to });
+  const trip = await bookFirstOffer(strict(before), { from, to });
   await before.put('/riders/me', {
     ...(await before.get('/riders/me')).body,
     paratransitId: 'P-1',
@@ -108,12 +111,12 @@ test('demo speeds a ride up, keeps it and the time through a kill, and locks its
 
   const second = await start(['demo', '--port', '0']);
   await expect.poll(() => second.stdout).toContain('--speed 10');
-  const { body: kept, headers } = await clientFor(second.url, token).get(`/trips/${trip.id}`);
+  const { body: kept, headers } = await httpClient(second.url, token).get(`/trips/${trip.id}`);
   expect(kept.state).toBe('completed');
   expect(Date.parse(kept.arrivedAt) - Date.parse(kept.createdAt)).toBeLessThan(6 * MINUTE);
   expect(headers.get('x-server-time') > kept.endedAt).toBe(true);
   expect((await second.stop('SIGINT')).code).toBe(0);
   expect((await run(['paratransit', 'list'])).stdout).toContain('ID "P-1"');
-  const otherService = writeService(cwd, { name: 'Other town' });
+  const otherService = writeSampleService(cwd, { name: 'Other town' });
   await expectOneLine(['paratransit', 'list', '--service', otherService], /Set DATABASE_URL/);
 }, 120_000);

@@ -6,15 +6,14 @@ import { DAY, HOUR, MINUTE } from '@rideshare/rules';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { ROOT } from '../../../scripts/lib/shell.mjs';
+import { httpClient, strict } from '../../../test/shared/api-client';
+import { bookFirstOffer, requestOffers } from '../../../test/shared/rider-calls';
+import { writeSampleService } from '../../../test/shared/sample-service';
 import { bundledCommand } from '../support/command';
 import { need } from '../support/needs';
 import { postgresBin } from '../support/postgres';
-import {
-  clientFor,
-  startBackingServices,
-  submitSignInForm,
-  writeService,
-} from '../support/production';
+import { startBackingServices } from '../support/production';
+import { submitSignInForm } from '../support/sign-in-page';
 import { openSocket } from '../support/stand-in';
 
 const PATIENCE = { timeout: 30_000 };
@@ -29,16 +28,17 @@ const vehicles = Array.from({ length: 120 }, (_, index) => ({
 }));
 
 const { cwd, run, start } = bundledCommand();
-const serviceFile = writeService(cwd, { vehicles });
+const serviceFile = writeSampleService(cwd, { vehicles });
 /** Two processes on one database. */
 const servers = [];
 let services;
 
 const env = () => ({ ...services.env, RIDESHARE_SERVICE: serviceFile });
 const serve = () => start(['serve', '--port', '0'], env());
-const via = (index, token) => clientFor(servers[index].url, token);
+const via = (index, token) => httpClient(servers[index].url, token);
 const dispatchVia = (index) => via(index, services.env.DISPATCH_KEY);
 const signUp = (profile) => services.signUp(servers[0].url, profile);
+const book = (token, at) => bookFirstOffer(strict(via(0, token)), { ...ENDS, at });
 
 function parkFleet(index) {
   const positions = vehicles.map(({ id }) => ({ vehicleId: id, ...ENDS.from, heading: 0 }));
@@ -88,7 +88,7 @@ test('a trip booked on one process is followed live on the other', async () => {
   await expect
     .poll(async () => (await via(0, token).get('/vehicles')).body.length, PATIENCE)
     .toBe(120);
-  const { body: trip } = await via(0, token).book(ENDS);
+  const trip = await book(token);
 
   await promisify(execFile)(
     process.execPath,
@@ -147,7 +147,7 @@ test('the eligibility desk lists and decides, and the rider hears at once', asyn
 
 test('a changed service file comes into force whole or not at all', async () => {
   const token = await signUp();
-  const { body: trip } = await via(0, token).book({ ...ENDS, at: Date.now() + DAY });
+  const trip = await book(token, Date.now() + DAY);
   const socket = await follow(0, token);
   const fare = async () => (await via(0).get('/zone')).body.flatFareCents;
   async function reload(line) {
@@ -156,11 +156,11 @@ test('a changed service file comes into force whole or not at all', async () => 
   }
 
   writeFileSync(`${cwd}/stops.csv`, 'stop_id,stop_name,stop_lat,stop_lon\n1,Broken,north,0\n');
-  writeService(cwd, { vehicles, flatFareCents: 300, stops: 'stops.csv' });
+  writeSampleService(cwd, { vehicles, flatFareCents: 300, stops: 'stops.csv' });
   await reload('was not put in force');
   expect(await fare()).toBe(100);
 
-  writeService(cwd, { vehicles, flatFareCents: 200 });
+  writeSampleService(cwd, { vehicles, flatFareCents: 200 });
   await reload('The service file is in force');
   expect(await fare()).toBe(200);
   expect((await via(0, token).get('/vehicles')).body).toHaveLength(120);
@@ -168,7 +168,7 @@ test('a changed service file comes into force whole or not at all', async () => 
   const cancelled = await via(0, token).post(`/trips/${trip.id}/cancel`);
   expect(cancelled.body).toMatchObject({ fareCents: 100, pickupStop: trip.pickupStop });
 
-  writeService(cwd, { vehicles });
+  writeSampleService(cwd, { vehicles });
   servers[0].child.kill('SIGHUP');
   await expect.poll(() => fare().catch(() => null), PATIENCE).toBe(100);
 });
@@ -185,9 +185,9 @@ test('no acknowledged booking is lost or charged twice as processes and PostgreS
   const accepted = ({ status, body }) => status < 300 && body;
 
   async function bookOne(token, at) {
-    const { id } = await insist(token, (rider) => rider.offer({ ...ENDS, at }));
-    const book = (rider) => rider.post('/trips', { proposalId: id }).then(accepted);
-    acknowledged.push({ token, id: (await insist(token, book)).id });
+    const [{ id }] = await insist(token, (rider) => requestOffers(strict(rider), { ...ENDS, at }));
+    const confirm = (rider) => rider.post('/trips', { proposalId: id }).then(accepted);
+    acknowledged.push({ token, id: (await insist(token, confirm)).id });
   }
 
   async function killAndRestart(index) {
@@ -248,7 +248,7 @@ test('shutting down finishes the booking in hand, and the logs hold nothing pers
     servers[0].child.kill('SIGTERM');
     await vi.waitUntil(() => servers[0].stdout.includes('Shutting down'), PATIENCE);
   };
-  expect((await via(0, token).book({ ...ENDS, at: Date.now() + DAY })).status).toBe(201);
+  expect(await book(token, Date.now() + DAY)).toMatchObject({ state: 'booked' });
 
   const { code, stdout, stderr } = await servers[0].ended;
   expect([code, stderr]).toEqual([0, '']);

@@ -1,18 +1,24 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
+import { openEmbedded } from '../../src/db/open';
 import { createLogger } from '../../src/http/logger';
 import { runJob } from '../../src/jobs';
 import { startServer } from '../support/harness';
 
-let server;
+let database, server;
 let lines = [];
 const logged = () => lines.map((line) => JSON.parse(line));
 
 beforeAll(async () => {
-  server = await startServer({ log: createLogger('info', { write: (line) => lines.push(line) }) });
+  // A test below alters a table.
+  database = await openEmbedded();
+  server = await startServer({
+    database,
+    log: createLogger('info', { write: (line) => lines.push(line) }),
+  });
 });
-afterAll(() => server.close());
+afterAll(() => server.close().then(database.close));
 beforeEach(() => void (lines = []));
 
 test("a call is logged by its route, without the query, the ids or the caller's address", async () => {

@@ -4,11 +4,11 @@ import { describe, expect, test, vi } from 'vitest';
 import { MOST_CARDS } from '../../src/payments/cards';
 import { customerIdOf } from '../../src/payments/ids';
 import { sandboxCards } from '../../src/payments/sandbox/tables';
+import { allRows } from '../support/all-rows';
 import { START } from '../support/harness';
 import { bookRide, drive, ledgerOf, refusal, reload, runUntil } from '../support/rides';
-import { finishRide, freshServers, intercept, LATER, tableNames, timeOut } from './support';
+import { finishRide, start, intercept, LATER, timeOut } from './support';
 
-const start = freshServers();
 const returnUrl = 'rideshare://callback';
 
 async function withRider(card = null) {
@@ -177,10 +177,7 @@ describe('saved cards', () => {
 
 describe('deleting an account', () => {
   async function everythingStored({ context: { db } }) {
-    const tables = await Promise.all(
-      (await tableNames(db)).map((name) => db.execute(`select * from ${name}`)),
-    );
-    return JSON.stringify(tables.map(({ rows }) => rows));
+    return JSON.stringify(await allRows(db));
   }
 
   test('forgets the rider at once, collects the last fare, then forgets the customer', async () => {

@@ -16,9 +16,8 @@ import {
   runUntil,
 } from '../support/rides';
 import { testService } from '../support/test-service';
-import { finishRide, freshServers, intercept, LATER } from './support';
+import { finishRide, start, intercept, LATER } from './support';
 
-const start = freshServers();
 const startWith = (zone, parts) => start({ service: testService({ zone }), ...parts });
 const FARES = { flatFareCents: 250, paratransitFareCents: 125 };
 

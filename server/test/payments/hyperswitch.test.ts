@@ -7,9 +7,7 @@ import { reconcile } from '../../src/payments/reconcile';
 import { startFakeHyperswitch } from '../support/fake-hyperswitch';
 import { START } from '../support/harness';
 import { bookRide, offersFor, reload, runUntil } from '../support/rides';
-import { finishRide, freshServers, LATER } from './support';
-
-const start = freshServers();
+import { finishRide, start, LATER } from './support';
 
 async function riderWithCard(kind) {
   const server = await start();
@@ -53,6 +51,7 @@ test('a whole account goes through Hyperswitch, which learns nothing of the ride
 test.each([
   ['slow', 201, 'requires_capture'],
   ['declining', 402, 'failed'],
+  ['blocked', 402, 'failed'],
   ['challenging', 402, 'cancelled'],
 ])('booking with a %s bank answers %i', async (kind, status, left) => {
   const { rider, statuses } = await riderWithCard(kind);
@@ -91,4 +90,45 @@ test('a wrong key or path is an error, never a decline or a missing hold', async
     await expect(connect(settings).authorise(order)).rejects.toThrow(cause);
     await expect(connect(settings).findHold(order.holdId)).rejects.toThrow(cause);
   }
+});
+
+test('a wrong business profile is not blamed on the card', async () => {
+  const { server, rider, connect } = await riderWithCard('working');
+  server.context.processor = connect({ profileId: 'pro_wrong' });
+  const [offer] = await offersFor(rider, LATER);
+  expect((await rider.post('/trips', { proposalId: offer.id })).status).toBe(503);
+});
+
+test('a fare that the acquirer took without Hyperswitch hearing is not taken again', async () => {
+  const { server, fake, rider, statuses } = await riderWithCard('working');
+  const trip = await bookRide(rider, LATER);
+  fake.capturedUnseen.add(fake.payments()[0].payment_id);
+  await finishRide(server, trip);
+  expect(statuses()).toEqual(['succeeded']);
+  expect(await reload(rider, trip)).toMatchObject({ paymentState: 'captured' });
+});
+
+test.each([
+  ['unseen', 'refunded', (fake, { payment_id }) => fake.capturedUnseen.add(payment_id)],
+  ['in part', 'voiding', (_fake, payment) => (payment.status = 'partially_captured')],
+])('cancelling a ride whose fare was taken %s leaves it %s', async (_how, paymentState, take) => {
+  const { server, fake, rider } = await riderWithCard('working');
+  const trip = await bookRide(rider, LATER);
+  take(fake, fake.payments()[0]);
+  await rider.post(`/trips/${trip.id}/cancel`, {});
+  await runUntil(server);
+  expect(await reload(rider, trip)).toMatchObject({ paymentState });
+});
+
+test('reconcile lists a charge that we have no record of, until it is refunded', async () => {
+  const { server, fake } = await riderWithCard('working');
+  const { processor } = server.context;
+  const [{ customer_id: customerId, payment_method_id: cardReference }] = fake.cards.values();
+  const holdId = newProcessorId('pay');
+  await processor.authorise({ holdId, customerId, cardReference, amountCents: 100 });
+  await processor.capture(holdId);
+  const differences = async () => (await reconcile(server.context, START)).differences;
+  expect(await differences()).toMatchObject([{ kind: 'unknown', holdId }]);
+  await processor.refund(holdId);
+  expect(await differences()).toEqual([]);
 });

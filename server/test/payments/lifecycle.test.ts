@@ -14,17 +14,7 @@ import {
   runUntil,
   sendEvent,
 } from '../support/rides';
-import {
-  declineHolds,
-  finishRide,
-  freshServers,
-  intercept,
-  LATER,
-  loseAnswer,
-  timeOut,
-} from './support';
-
-const start = freshServers();
+import { declineHolds, finishRide, start, intercept, LATER, loseAnswer, timeOut } from './support';
 
 async function offered(profile) {
   const server = await start();

@@ -1,15 +1,16 @@
 import { DAY, HOUR } from '@rideshare/rules';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { reconcile } from '../../src/payments/reconcile';
 import { runPaymentWork } from '../../src/payments/worker';
-import { openDatabase, START, startServer } from '../support/harness';
+import { emptyTables } from '../../src/stand-in/empty-tables';
+import { openDatabase, START } from '../support/harness';
 import { need } from '../support/needs';
 import { postgresBin, startPostgres } from '../support/postgres';
 import { bookRide, drive, ledgerOf } from '../support/rides';
 import { testService } from '../support/test-service';
 import { runWithFaults } from './fault-run';
-import { emptyTables, intercept } from './support';
+import { intercept, start } from './support';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const FARE = 175;
@@ -30,14 +31,8 @@ afterAll(async () => {
   await postgres?.stop();
 });
 
-async function start(options) {
-  const server = await startServer({ database, ...options });
-  onTestFinished(server.close);
-  return server;
-}
-
 test('four workers at once make each call once', async () => {
-  const server = await start();
+  const server = await start({ database });
   const booked = [];
   for (let index = 0; index < 12; index += 1) {
     booked.push(await bookRide(await server.addRider(), { at: START + 6 * DAY + index * HOUR }));
@@ -58,7 +53,7 @@ test('four workers at once make each call once', async () => {
 });
 
 test('riders who delete their accounts while their fares are being captured still pay once', async () => {
-  const server = await start();
+  const server = await start({ database });
   const leaving = [];
   for (let index = 0; index < 12; index += 1) {
     const rider = await server.addRider();
@@ -80,7 +75,7 @@ test('riders who delete their accounts while their fares are being captured stil
 
 test(`1,000 trips with a faulty processor and a dying server (seed ${SEED})`, async () => {
   const zone = { flatFareCents: FARE, chargeLateCancellation: true };
-  const server = await start({ service: testService({ zone }) });
+  const server = await start({ database, service: testService({ zone }) });
   const run = await runWithFaults(server, database.pool, { seed: SEED, tripCount: 1000 });
   const inState = ({ holds }, state) => holds.filter((hold) => hold.state === state);
 

@@ -1,36 +1,18 @@
 import { HOUR } from '@rideshare/rules';
-import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 import { runPaymentWork } from '../../src/payments/worker';
-import { openDatabase, START, startServer } from '../support/harness';
+import { START, startServer } from '../support/harness';
 import { drive } from '../support/rides';
 
 /** A scheduled ride, which needs no vehicle positions. */
 export const LATER = { at: START + 2 * HOUR };
 
-export async function tableNames(db) {
-  const { rows } = await db.execute(
-    sql`select tablename from pg_tables where schemaname = 'public'`,
-  );
-  return rows.map(({ tablename }) => tablename);
-}
-
-export async function emptyTables(db) {
-  await db.execute(`truncate ${(await tableNames(db)).join(', ')}`);
-}
-
-/** Gives a file `start(options)`: a server on empty tables, without the cost of a new database. */
-export function freshServers() {
-  let database;
-  beforeAll(async () => (database = await openDatabase()));
-  afterAll(() => database.close());
-  return async (options) => {
-    await emptyTables(database.db);
-    const server = await startServer({ database, ...options });
-    onTestFinished(server.close);
-    return server;
-  };
+/** A server of the test's own, on empty tables. */
+export async function start(options) {
+  const server = await startServer(options);
+  onTestFinished(server.close);
+  return server;
 }
 
 /** Takes a trip to its end at its pickup time, and does the payment work. */

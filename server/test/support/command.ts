@@ -8,6 +8,7 @@ import { afterAll, beforeAll } from 'vitest';
 
 import { buildServer } from '../../../scripts/lib/build-server.mjs';
 import { ROOT } from '../../../scripts/lib/shell.mjs';
+import { addressOf } from '../../../test/shared/server-process';
 
 /**
  * Gives a test file the `rideshare` command as it is shipped. Commands run in the empty folder
@@ -50,13 +51,7 @@ export function bundledCommand() {
   /** Resolves once a server has printed its address, which is then its `url`. */
   async function start(args, env) {
     const command = launch(args, env);
-    const url = await new Promise((resolve, reject) => {
-      command.child.stdout.on('data', () => {
-        const address = /http:\/\/127\.0\.0\.1:\d+/.exec(command.stdout);
-        if (address) resolve(address[0]);
-      });
-      command.ended.then(({ stderr }) => reject(new Error(`The server ended: ${stderr}`)));
-    });
+    const url = await addressOf(command.child, () => command.stderr);
     return Object.assign(command, { url });
   }
 

@@ -1,6 +1,7 @@
-import { toIso } from '@rideshare/rules';
 import { expect } from 'vitest';
 
+import { strict } from '../../../test/shared/api-client';
+import { requestOffers, rideRequest } from '../../../test/shared/rider-calls';
 import { runPaymentWork } from '../../src/payments/worker';
 import { tendTrips } from '../../src/trips/timers';
 import { corner } from './test-service';
@@ -16,25 +17,15 @@ export async function parkVans(server, at = corner(2, 2)) {
   expect((await server.dispatch.post('/dispatch/positions', positions)).status).toBe(204);
 }
 
-/** A request's body. `at`, in milliseconds, makes it a scheduled ride. */
-export function tripRequest({ from = corner(2, 2), to = corner(7, 6), at, ...rest } = {}) {
-  return {
-    originLat: from.lat,
-    originLon: from.lon,
-    destLat: to.lat,
-    destLon: to.lon,
-    passengers: 1,
-    enhancedOptions: [],
-    mode: at ? 'scheduled' : 'now',
-    requestedTime: at && toIso(at),
-    ...rest,
-  };
+const USUAL_ENDS = { from: corner(2, 2), to: corner(7, 6) };
+
+/** A request's body, by default for a ride now across the test town. */
+export function tripRequest(ride) {
+  return rideRequest({ ...USUAL_ENDS, ...ride });
 }
 
-export async function offersFor(rider, ride) {
-  const request = await rider.post('/requests', tripRequest(ride));
-  expect(request).toMatchObject({ status: 201 });
-  return (await rider.get(`/requests/${request.body.id}/proposals`)).body;
+export function offersFor(rider, ride) {
+  return requestOffers(strict(rider), { ...USUAL_ENDS, ...ride });
 }
 
 export async function bookRide(rider, ride) {

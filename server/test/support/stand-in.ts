@@ -3,7 +3,7 @@ import { onTestFinished } from 'vitest';
 
 import { createBackend } from '../../../e2e/support/backend';
 import { buildSandboxServer } from '../../src/stand-in/sandbox-server';
-import { openDatabase, silentLog } from './harness';
+import { openDatabase, silentLog, TEST_SETTINGS } from './harness';
 import { testService } from './test-service';
 
 /** The stand-in for the test town, listening in this process, with a client for its controls. */
@@ -14,14 +14,7 @@ export async function startStandIn() {
     service: testService(),
     log: silentLog,
     hasControls: true,
-    settings: {
-      publicUrl: null,
-      appOrigins: [],
-      dispatchKey: 'stand-in',
-      proxyHops: 0,
-      isSandbox: true,
-      webDir: null,
-    },
+    settings: { ...TEST_SETTINGS, dispatchKey: 'stand-in' },
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   return { ...createBackend(url), hub, close: () => app.close().then(database.close) };
