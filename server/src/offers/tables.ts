@@ -9,7 +9,7 @@ export type StoredOffer = {
   journey: Journey;
   reasons: OfferReason[];
   vehicleId: string;
-  ride: Omit<Ride, 'tripId'>;
+  ride: Ride;
 };
 
 /** A request with its offers, which are written once and never change. */

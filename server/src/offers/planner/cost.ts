@@ -1,7 +1,8 @@
 import { hasRamp, HOUR, MINUTE } from '@rideshare/rules';
 
-import type { Insertion, Opening } from './insertion';
-import type { Visit } from './types';
+import type { Insertion } from './insertion';
+import type { Timeline } from './timeline';
+import type { Ride } from './types';
 
 // Costs are in milliseconds of a rider's wait. The weights were tuned on the simulated day.
 const RIDING = 0.5;
@@ -18,26 +19,26 @@ const SILENT_VEHICLE = HOUR;
 /** Further ahead than this, a vehicle's silence says nothing about its next shift. */
 const SILENCE_MATTERS_WITHIN = 2 * HOUR;
 
-function waitWeight({ ride }: Visit): number {
+function waitWeight(ride: Ride): number {
   return ride.needsRamp ? RAMP_RIDER_WAITING : 1;
 }
 
-function pickupCost({ timeline, pickup }: Opening, addedDriving: number): number {
-  const { ride } = pickup.visit;
+/** The cost of the pickup alone. It is known early, so the most promising are tried first. */
+export function pickupCost(
+  timeline: Timeline,
+  ride: Ride,
+  start: number,
+  addedDriving: number,
+): number {
   const takesRamp = hasRamp(timeline.run.vehicle) && !ride.needsRamp;
   const isDoubtful =
     !timeline.isReporting && ride.windowStart - timeline.now < SILENCE_MATTERS_WITHIN;
   return (
-    waitWeight(pickup.visit) * (pickup.start - timeline.now) +
+    waitWeight(ride) * (start - timeline.now) +
     DRIVING * addedDriving +
     (takesRamp ? RAMP_TAKEN + RAMP_DRIVING * addedDriving : 0) +
     (isDoubtful ? SILENT_VEHICLE : 0)
   );
-}
-
-/** A guess from the pickup alone, for trying the most promising openings first. */
-export function estimateCost(opening: Opening): number {
-  return pickupCost(opening, opening.pickup.drive);
 }
 
 /** Only differences between costs mean anything. */
@@ -48,10 +49,11 @@ export function costOf(insertion: Insertion): number {
   following.forEach((step, offset) => {
     const before = timeline.steps[index + offset] ?? step;
     const weight =
-      step.visit.kind === 'pickup' ? OTHERS_WAITING * waitWeight(step.visit) : OTHERS_RIDING;
+      step.visit.kind === 'pickup' ? OTHERS_WAITING * waitWeight(step.visit.ride) : OTHERS_RIDING;
     addedDriving += step.drive - before.drive;
     harmToOthers += weight * (step.start - before.start);
   });
   const riding = dropoff.start - pickup.start;
-  return pickupCost(insertion, addedDriving) + RIDING * riding + harmToOthers;
+  const ofPickup = pickupCost(timeline, pickup.visit.ride, pickup.start, addedDriving);
+  return ofPickup + RIDING * riding + harmToOthers;
 }

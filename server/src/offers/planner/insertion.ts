@@ -4,7 +4,7 @@ import { hasRoomFor } from './vehicles';
 import { isAwaited, placeOf } from './visits';
 
 /** A place in a run for a pickup: before the visit that is now at `index`. */
-export type Opening = { timeline: Timeline; index: number; pickup: Step };
+type Opening = { timeline: Timeline; index: number; pickup: Step };
 
 /** A ride fitted into a run with every earlier promise kept. */
 export type Insertion = Opening & {

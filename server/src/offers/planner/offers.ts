@@ -4,12 +4,11 @@ import type { Service } from '../../service/service';
 import { rideOf } from './insertion';
 import { boardingTimeFor, longestRideFor } from './ride-terms';
 import { findPlacements } from './search';
-import { type Candidate, confirmedFirst, shortlist } from './shortlist';
+import { type Candidate, confirmedFirst, couldBeShortlisted, shortlist } from './shortlist';
 import { chooseStops, type StopPair } from './stops';
 import { CAREFUL, type Timeline, timelineOf } from './timeline';
 import { travelTime } from './travel';
 import type { Ask, Fleet, PlannedOffer, Ride } from './types';
-import { isReporting } from './vehicles';
 import { ceilToMinute, floorToMinute, inSameOrLaterWindow } from './windows';
 
 /** How much later than the rider could be at the stop a pickup is still worth offering. */
@@ -49,43 +48,65 @@ function wantedRide({ fleet, service, ask }: Quote, pair: StopPair, walkMinutes:
   };
 }
 
-function candidatesFor(quote: Quote, pair: StopPair): Candidate[] {
-  const { needs, requestedTime } = quote.ask;
+/** What a pair of stops would offer with a vehicle there on time and nobody else on board. */
+type Ideal = Omit<PlannedOffer, 'vehicle'>;
+
+function idealFor(quote: Quote, pair: StopPair): Ideal {
+  const { ask, fleet } = quote;
   const walkMetres = Math.round(pair.pickup.metres);
   const dropoffWalkMetres = Math.round(pair.dropoff.metres);
-  const walkMinutes = walkMinutesFor(walkMetres, needs);
-  const dropoffWalkMinutes = walkMinutesFor(dropoffWalkMetres, needs);
-  const wanted = wantedRide(quote, pair, walkMinutes);
-  const search = inSameOrLaterWindow(wanted, {
-    latest: wanted.windowStart + LONGEST_WAIT[requestedTime === null ? 'now' : 'scheduled'],
+  const walkMinutes = walkMinutesFor(walkMetres, ask.needs);
+  const ride = wantedRide(quote, pair, walkMinutes);
+  const drive = travelTime(fleet.travel, ride.pickup, ride.dropoff);
+  return {
+    ride,
+    pickupStop: pair.pickup.stop,
+    dropoffStop: pair.dropoff.stop,
+    etaPickup: ride.windowStart,
+    etaDropoff: ride.windowStart + ride.boardingTime + drive,
+    walkMetres,
+    walkMinutes,
+    dropoffWalkMetres,
+    dropoffWalkMinutes: walkMinutesFor(dropoffWalkMetres, ask.needs),
+    reasons: [],
+  };
+}
+
+function candidatesFor({ ask, timelines, isOpen }: Quote, ideal: Ideal): Candidate[] {
+  const isNow = ask.requestedTime === null;
+  const search = inSameOrLaterWindow(ideal.ride, {
+    latest: ideal.ride.windowStart + LONGEST_WAIT[isNow ? 'now' : 'scheduled'],
     // A vehicle does not set off for a ride now until the rider has made up their mind.
-    spare: requestedTime === null ? OFFER_LIFETIME : 0,
-    followsVehicle: requestedTime === null,
+    spare: isNow ? OFFER_LIFETIME : 0,
+    followsVehicle: isNow,
   });
-  const placements = findPlacements(quote.timelines, {
+  const placements = findPlacements(timelines, {
     ...search,
     promise: (pickup) => {
       const ride = search.promise(pickup);
-      return ride && quote.isOpen(ride.windowStart) ? ride : null;
+      return ride && isOpen(ride.windowStart) ? ride : null;
     },
   });
   return placements.map(({ insertion, cost }) => {
-    const { tripId: _unbooked, ...ride } = rideOf(insertion);
-    const offer: PlannedOffer = {
+    const offer = {
       vehicle: insertion.timeline.run.vehicle,
-      ride,
-      pickupStop: pair.pickup.stop,
-      dropoffStop: pair.dropoff.stop,
+      ...ideal,
+      ride: rideOf(insertion),
       etaPickup: insertion.pickup.start,
       etaDropoff: insertion.dropoff.start,
-      walkMetres,
-      walkMinutes,
-      dropoffWalkMetres,
-      dropoffWalkMinutes,
-      reasons: [],
     };
     return { offer, cost };
   });
+}
+
+/** The fleet is searched for a further stop only where the walk could pay off. */
+function offersBetween(quote: Quote, pairs: readonly StopPair[]): PlannedOffer[] {
+  const candidates: Candidate[] = [];
+  for (const pair of pairs) {
+    const ideal = idealFor(quote, pair);
+    if (couldBeShortlisted(ideal, candidates)) candidates.push(...candidatesFor(quote, ideal));
+  }
+  return shortlist(candidates);
 }
 
 /** Reading the zone's clock is slow, and a quote asks about the same few minutes many times. */
@@ -103,12 +124,12 @@ export function planOffers(fleet: Fleet, service: Service, ask: Ask): PlannedOff
   const stops = chooseStops(service, ask);
   if ('code' in stops) return stops;
   const timelines = fleet.runs
-    .filter((run) => ask.requestedTime !== null || isReporting(fleet, run))
-    .map((run) => timelineOf(fleet, run, CAREFUL));
+    .map((run) => timelineOf(fleet, run, CAREFUL))
+    .filter(({ isReporting }) => isReporting || ask.requestedTime !== null);
   const quote = { fleet, service, ask, timelines, isOpen: openingHoursOf(service) };
-  const offersBetween = (pairs: readonly StopPair[]): PlannedOffer[] =>
-    shortlist(pairs.flatMap((pair) => candidatesFor(quote, pair)));
-
-  const offers = confirmedFirst(offersBetween(stops.confirmed), offersBetween(stops.usable));
+  const offers = confirmedFirst(
+    offersBetween(quote, stops.confirmed),
+    offersBetween(quote, stops.usable),
+  );
   return offers.length > 0 ? offers : { code: 'no_vehicle' };
 }

@@ -1,22 +1,23 @@
 import { HOUR } from '@rideshare/rules';
 import { bisector } from 'd3-array';
 
-import { costOf, estimateCost } from './cost';
-import { type Insertion, insertionsAt, type Opening } from './insertion';
+import { costOf, pickupCost } from './cost';
+import { type Insertion, insertionsAt } from './insertion';
 import {
   departureBefore,
   driveTo,
   dropoffUnderWay,
+  startOf,
   type Step,
   stepTo,
   type Timeline,
 } from './timeline';
-import type { Ride } from './types';
+import type { Ride, Visit } from './types';
 import { canCarry } from './vehicles';
 import { isAwaited, isReached } from './visits';
 
-/** Bounds the work on a large fleet. Openings are tried in order of promise. */
-const ENOUGH_OPENINGS = 12;
+/** Bounds the work on a large fleet. Gaps are tried in order of promise. */
+const ENOUGH_GAPS = 12;
 /** No visit is put off by more than this to make room, so earlier ones need not be looked at. */
 const LONGEST_POSTPONEMENT = HOUR;
 
@@ -50,47 +51,52 @@ function lastChanceOf({ visit, slowStart }: Step): number {
   return isAwaited(visit) ? Math.max(windowEnd, slowStart) : slowStart + longestRide;
 }
 
-function openingsIn(timeline: Timeline, { ride, latest, promise }: Search): Opening[] {
-  const { steps, travel, caution } = timeline;
-  const openings: Opening[] = [];
+/** A place in a run from which the vehicle could reach the pickup in time. */
+type Gap = { timeline: Timeline; index: number; drive: number; estimate: number };
+
+function gapsIn(timeline: Timeline, { ride, latest }: Search): Gap[] {
+  const { steps, travel } = timeline;
+  const visit: Visit = { kind: 'pickup', ride };
+  const gaps: Gap[] = [];
   const firstNear = byLeave.left(steps, ride.windowStart - LONGEST_POSTPONEMENT);
-  for (
-    let index = Math.max(committedSteps(timeline), firstNear);
-    index <= steps.length;
-    index += 1
-  ) {
+  const first = Math.max(committedSteps(timeline), firstNear);
+  for (let index = first; index <= steps.length; index += 1) {
     const from = departureBefore(timeline, index);
     if (from.leave > latest) break;
     const next = steps[index];
     if (next && lastChanceOf(next) < ride.windowStart) continue;
 
     const drive = driveTo(travel, from, ride.pickup);
-    const soonest = stepTo(from, { kind: 'pickup', ride }, drive, caution);
-    const promised = soonest.start <= latest ? promise(soonest) : null;
-    if (!promised) continue;
-    const pickup = stepTo(from, { kind: 'pickup', ride: promised }, drive, caution);
-    openings.push({ timeline, index, pickup });
+    const start = startOf(visit, from.leave, drive);
+    if (start > latest) continue;
+    gaps.push({ timeline, index, drive, estimate: pickupCost(timeline, ride, start, drive) });
   }
-  return openings;
+  return gaps;
+}
+
+function insertionsIn({ timeline, index, drive }: Gap, search: Search): Insertion[] {
+  const pickupOf = (ride: Ride): Step =>
+    stepTo(departureBefore(timeline, index), { kind: 'pickup', ride }, drive, timeline.caution);
+  const promised = search.promise(pickupOf(search.ride));
+  return promised ? insertionsAt({ timeline, index, pickup: pickupOf(promised) }) : [];
 }
 
 /** The ways in which the vehicles could take a ride, cheapest first. */
 export function findPlacements(timelines: readonly Timeline[], search: Search): Placement[] {
-  const candidates = timelines
-    .filter(({ run }) => canCarry(run.vehicle, search.ride))
-    .flatMap((timeline) => openingsIn(timeline, search))
-    .map((opening) => ({ opening, estimate: estimateCost(opening) }))
-    .sort((a, b) => a.estimate - b.estimate);
+  const gaps: Gap[] = [];
+  for (const timeline of timelines) {
+    if (canCarry(timeline.run.vehicle, search.ride)) gaps.push(...gapsIn(timeline, search));
+  }
 
   const placements: Placement[] = [];
   let usable = 0;
-  for (const { opening } of candidates) {
-    const insertions = insertionsAt(opening);
+  for (const gap of gaps.sort((a, b) => a.estimate - b.estimate)) {
+    const insertions = insertionsIn(gap, search);
     for (const insertion of insertions) {
       placements.push({ insertion, cost: costOf(insertion) });
     }
     if (insertions.length > 0) usable += 1;
-    if (usable === ENOUGH_OPENINGS) break;
+    if (usable === ENOUGH_GAPS) break;
   }
   return placements.sort((a, b) => a.cost - b.cost);
 }

@@ -1,8 +1,12 @@
 import { MINUTE, type OfferReason } from '@rideshare/rules';
+import { least } from 'd3-array';
 
 import type { PlannedOffer } from './types';
 
 export type Candidate = { offer: PlannedOffer; cost: number };
+
+/** What a rider compares offers by. */
+export type Merits = Pick<PlannedOffer, 'ride' | 'etaDropoff' | 'walkMetres' | 'dropoffWalkMetres'>;
 
 const MOST_OFFERS = 3;
 /** How much dearer for the fleet and its other riders a second or third offer may be. */
@@ -10,7 +14,7 @@ const COST_OF_CHOICE = 3 * MINUTE;
 
 type Measure = {
   reason: OfferReason;
-  of: (offer: PlannedOffer) => number;
+  of: (offer: Merits) => number;
   /** The least gain that makes another offer worth reading. */
   worthwhile: number;
 };
@@ -26,7 +30,7 @@ const MEASURES: readonly Measure[] = [
   { reason: 'earliest_arrival', of: (offer) => offer.etaDropoff, worthwhile: 2 * MINUTE },
 ];
 
-function clearlyBeats(offer: PlannedOffer, other: PlannedOffer, measure: Measure): boolean {
+function clearlyBeats(offer: Merits, other: Merits, measure: Measure): boolean {
   return measure.of(offer) <= measure.of(other) - measure.worthwhile;
 }
 
@@ -40,11 +44,21 @@ function reasonsFor(offer: PlannedOffer, offers: readonly PlannedOffer[]): Offer
   );
 }
 
-/** The cheapest candidate at the nearest stop, and those that trade one thing for another. */
+/** The cheapest candidate at the nearest stop. */
+function leaderOf(candidates: readonly Candidate[]): Candidate | undefined {
+  return least(candidates, (a, b) => WALKING.of(a.offer) - WALKING.of(b.offer) || a.cost - b.cost);
+}
+
+/** Whether an offer this good could be shortlisted beside the candidates found so far. */
+export function couldBeShortlisted(merits: Merits, candidates: readonly Candidate[]): boolean {
+  const leader = leaderOf(candidates)?.offer;
+  if (!leader || WALKING.of(merits) <= WALKING.of(leader)) return true;
+  return MEASURES.some((measure) => clearlyBeats(merits, leader, measure));
+}
+
+/** The leading candidate, and those that trade one thing for another. */
 export function shortlist(candidates: readonly Candidate[]): PlannedOffer[] {
-  const [first] = candidates.toSorted(
-    (a, b) => WALKING.of(a.offer) - WALKING.of(b.offer) || a.cost - b.cost,
-  );
+  const first = leaderOf(candidates);
   if (!first) return [];
   const affordable = candidates
     .filter(({ cost }) => cost <= first.cost + COST_OF_CHOICE)

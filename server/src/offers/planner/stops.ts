@@ -5,7 +5,7 @@ import KDBush from 'kdbush';
 import type { Service } from '../../service/service';
 import type { Ask } from './types';
 
-const STOPS_LOOKED_AT = 16;
+const STOPS_LOOKED_AT = { origin: 16, destination: 4 };
 const MOST_PICKUP_STOPS = 4;
 /** Pickup stops closer together than this would make the same offer twice. */
 const STOP_SPACING_METRES = 150;
@@ -27,12 +27,18 @@ function indexOf(service: Service): KDBush {
 }
 
 /** Nearest first. */
-function walksFrom(service: Service, point: Point, isUsable: (stop: Stop) => boolean): Walk[] {
+function walksAt(
+  end: 'origin' | 'destination',
+  service: Service,
+  ask: Ask,
+  isUsable: (stop: Stop) => boolean,
+): Walk[] {
   const { stops, zone } = service;
+  const point = ask[end];
   // The index has its own radius for the Earth, so it looks a metre further than the rule allows.
   const kilometres = (zone.maxWalkMetres + 1) / 1000;
   const isWanted = (id: number): boolean => stops[id] !== undefined && isUsable(stops[id]);
-  return around(indexOf(service), point.lon, point.lat, STOPS_LOOKED_AT, kilometres, isWanted)
+  return around(indexOf(service), point.lon, point.lat, STOPS_LOOKED_AT[end], kilometres, isWanted)
     .flatMap((id) => stops[id] ?? [])
     .map((stop) => ({ stop, metres: metresBetween(point, stop) }))
     .filter(({ metres }) => metres <= zone.maxWalkMetres);
@@ -81,8 +87,8 @@ export type StopChoice = {
 export function chooseStops(service: Service, ask: Ask): StopChoice | Refusal {
   const { isStepFree, isDoorSide } = ask.arrangements;
   const isUsable = (stop: Stop): boolean => !isStepFree || stop.access !== 'no';
-  const pickups = isDoorSide ? [doorAt(ask.origin)] : walksFrom(service, ask.origin, isUsable);
-  const dropoffs = walksFrom(service, ask.destination, isUsable);
+  const pickups = isDoorSide ? [doorAt(ask.origin)] : walksAt('origin', service, ask, isUsable);
+  const dropoffs = walksAt('destination', service, ask, isUsable);
   const usable = pairUp(ask, pickups, dropoffs);
   if (usable.length === 0) {
     const isOriginWorse = (pickups[0]?.metres ?? Infinity) >= (dropoffs[0]?.metres ?? Infinity);
@@ -91,8 +97,8 @@ export function chooseStops(service: Service, ask: Ask): StopChoice | Refusal {
   if (!isStepFree) return { usable, confirmed: [] };
 
   const isConfirmed = (stop: Stop): boolean => stop.access === 'yes';
-  const surePickups = isDoorSide ? [] : walksFrom(service, ask.origin, isConfirmed);
-  const sureDropoffs = walksFrom(service, ask.destination, isConfirmed);
+  const surePickups = isDoorSide ? [] : walksAt('origin', service, ask, isConfirmed);
+  const sureDropoffs = walksAt('destination', service, ask, isConfirmed);
   const confirmed = [
     pairUp(ask, surePickups, sureDropoffs),
     pairUp(ask, surePickups, dropoffs),

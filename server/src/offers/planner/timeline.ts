@@ -107,7 +107,7 @@ export function timelineOf(fleet: Fleet, run: Run, caution: Caution): Timeline {
   const { now, travel } = fleet;
   const schedule = scheduleOf(run.visits, travel, caution);
   const outset = { place: run.position, leave: now, slowLeave: now, load: schedule.onBoard };
-  const steps = [...schedule.steps];
+  const steps = schedule.steps.slice();
   let from: Departure = outset;
   for (const [index, scheduled] of schedule.steps.entries()) {
     const { visit } = scheduled;

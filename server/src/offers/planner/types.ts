@@ -65,7 +65,8 @@ export type Ask = {
 
 export type PlannedOffer = {
   vehicle: FleetVehicle;
-  ride: Omit<Ride, 'tripId'>;
+  /** Its `tripId` is empty until it is booked. */
+  ride: Ride;
   pickupStop: Stop;
   dropoffStop: Stop;
   etaPickup: number;
