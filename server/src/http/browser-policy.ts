@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { SERVER_TIME_HEADER } from '@rideshare/rules';
+import helmet from 'helmet';
 
 import type { Settings } from '../context';
 import type { App } from './types';
@@ -12,7 +12,8 @@ export function allowedOrigins({ appOrigins, isSandbox }: Settings): (string | R
 }
 
 export async function applyBrowserPolicy(app: App, settings: Settings): Promise<void> {
-  await app.register(helmet, {
+  // Helmet's Fastify plugin would build this anew for every call.
+  const setHeaders = helmet({
     // The web app's policy. The sign-in and card pages replace it with their own.
     contentSecurityPolicy: {
       useDefaults: false,
@@ -33,6 +34,9 @@ export async function applyBrowserPolicy(app: App, settings: Settings): Promise<
       ? { includeSubDomains: false }
       : false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(cors, {
     origin: allowedOrigins(settings),
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

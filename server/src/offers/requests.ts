@@ -8,12 +8,14 @@ import {
   endsOf,
   type Fare,
   hasRamp,
+  OFFER_LIFETIME,
   requestedInstant,
   type ServiceZone,
   toIso,
   type TripRequestInput,
 } from '@rideshare/rules';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -27,6 +29,12 @@ import { type RequestRow, requests, type StoredOffer } from './tables';
 
 /** A request holds a rider's exact points, so it is kept only while a retry may still need it. */
 const REQUEST_LIFETIME = DAY;
+
+/**
+ * Stored requests that have yet to be read. The call for the offers follows at once and a request
+ * never changes, so that call needs no query if it reaches the same process.
+ */
+const unread = new LRUCache<string, RequestRow>({ max: 1000, ttl: OFFER_LIFETIME });
 
 const { placeholder } = sql;
 
@@ -44,12 +52,12 @@ const insertRequest = preparedOnce((db) =>
     .prepare('insert_request'),
 );
 
-const ownRequest = preparedOnce((db) =>
+const requestById = preparedOnce((db) =>
   db
     .select()
     .from(requests)
-    .where(and(eq(requests.id, placeholder('id')), eq(requests.riderId, placeholder('riderId'))))
-    .prepare('own_request'),
+    .where(eq(requests.id, placeholder('id')))
+    .prepare('request_by_id'),
 );
 
 function toStoredOffer(offer: PlannedOffer, fare: Fare, zone: ServiceZone): StoredOffer {
@@ -101,15 +109,18 @@ export async function createRequest(
   const offers = planned.map((offer) => toStoredOffer(offer, fare, service.zone));
   const request = { id: randomUUID(), riderId: rider.id, input, needs, offers, createdAt: now };
   await insertRequest(db).execute(request);
+  unread.set(request.id, request);
   return request;
 }
 
 export async function readRequest(db: Database, riderId: string, id: string): Promise<RequestRow> {
-  const [request] = await ownRequest(db).execute({ id, riderId });
-  if (!request) throw new ApiError({ code: 'not_found' });
+  const request = unread.get(id) ?? (await requestById(db).execute({ id }))[0];
+  if (request?.riderId !== riderId) throw new ApiError({ code: 'not_found' });
+  unread.delete(id);
   return request;
 }
 
 export async function sweepRequests({ db, clock }: Context): Promise<void> {
+  unread.purgeStale();
   await db.delete(requests).where(lt(requests.createdAt, clock.now() - REQUEST_LIFETIME));
 }
