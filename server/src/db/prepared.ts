@@ -1,3 +1,4 @@
+import { oncePer } from '../once-per';
 import type { Database } from './database';
 
 /**
@@ -5,10 +6,5 @@ import type { Database } from './database';
  * PostgreSQL takes to answer it, which matters on the few that nearly every call makes.
  */
 export function preparedOnce<Query>(build: (db: Database) => Query): (db: Database) => Query {
-  const built = new WeakMap<Database, Query>();
-  return (db) => {
-    const query = built.get(db) ?? build(db);
-    built.set(db, query);
-    return query;
-  };
+  return oncePer(build);
 }

@@ -4,6 +4,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { Context } from '../context';
 import { lockFleet, transact, type Transaction } from '../db/database';
 import { type Fleet, type Run, withRuns } from '../offers/planner';
+import { oncePer } from '../once-per';
 import { readFleet } from './read-fleet';
 import { runs } from './tables';
 
@@ -15,7 +16,7 @@ export type FleetEdit = {
 };
 
 // Waiting here and not on the lock leaves the pool's connections free for other calls.
-const queues = new WeakMap<Context, LimitFunction>();
+const queueOf = oncePer<Context, LimitFunction>(() => pLimit(1));
 
 export function replaceRuns(edit: FleetEdit, changed: readonly Run[]): void {
   edit.fleet = withRuns(edit.fleet, changed);
@@ -42,9 +43,7 @@ async function saveRuns(tx: Transaction, changed: Run[]): Promise<void> {
  * so `work` must never wait on anything but the database.
  */
 export function editFleet<T>(context: Context, work: (edit: FleetEdit) => Promise<T>): Promise<T> {
-  const queue = queues.get(context) ?? pLimit(1);
-  queues.set(context, queue);
-  return queue(() =>
+  return queueOf(context)(() =>
     transact(context.db, async (tx) => {
       await lockFleet(tx);
       const before = await readFleet(tx, context);

@@ -1,16 +1,26 @@
 import type { FleetVehicle } from '@rideshare/rules';
+import { sum } from 'd3-array';
 import { gte, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { preparedOnce } from '../db/prepared';
 import type { Fleet, Visit } from '../offers/planner/types';
+import { oncePer } from '../once-per';
+import type { Service } from '../service/service';
 import { runs } from './tables';
 
-type StoredRuns = ReadonlyMap<string, { version: number; visits: readonly Visit[] }>;
+type StoredRun = { vehicleId: string; version: number; visits: readonly Visit[] };
+
+/** The table as a process last read it. */
+type Snapshot = {
+  byVehicle: ReadonlyMap<string, StoredRun>;
+  newest: number;
+  sumOfVersions: number;
+};
 
 const NO_VISITS: readonly Visit[] = [];
-const lastRead = new WeakMap<Context, StoredRuns>();
+const lastRead = new WeakMap<Context, Snapshot>();
 
 const newest = sql.placeholder('newest');
 
@@ -28,21 +38,23 @@ const runsSince = preparedOnce((db) =>
     .prepare('runs_since'),
 );
 
-function versionsOf(stored: StoredRuns): number[] {
-  return Array.from(stored.values(), ({ version }) => version);
+/** Of two runs for one vehicle, the later stands. */
+function snapshotOf(stored: readonly StoredRun[]): Snapshot {
+  const byVehicle = new Map(stored.map((run) => [run.vehicleId, run]));
+  const versions = Array.from(byVehicle.values(), ({ version }) => version);
+  return { byVehicle, newest: Math.max(0, ...versions), sumOfVersions: sum(versions) };
 }
 
 /** Transfers only the runs that are newer than those known. */
-async function readRuns(db: Database, known: StoredRuns): Promise<StoredRuns> {
-  const rows = await runsSince(db).execute({ newest: Math.max(0, ...versionsOf(known)) });
-  const current = new Map(known);
-  for (const { vehicleId, version, visits } of rows) {
-    if (visits) current.set(vehicleId, { version, visits });
-  }
+async function readRuns(db: Database, known = snapshotOf([])): Promise<Snapshot> {
+  const rows = await runsSince(db).execute({ newest: known.newest });
+  const newer = rows.flatMap(({ visits, ...run }) => (visits ? { ...run, visits } : []));
+  const current = newer.length > 0 ? snapshotOf([...known.byVehicle.values(), ...newer]) : known;
   // The sums differ only if the table was emptied or restored under a running server.
-  const sum = versionsOf(current).reduce((total, version) => total + version, 0);
-  return sum === (rows[0]?.sumOfVersions ?? 0) ? current : readRuns(db, new Map());
+  return current.sumOfVersions === (rows[0]?.sumOfVersions ?? 0) ? current : readRuns(db);
 }
+
+const vehicleIdsOf = oncePer(({ vehicles }: Service) => new Set(vehicles.map(({ id }) => id)));
 
 /** Stands for a vehicle that has left the service file: with no seats, it must shed its rides. */
 function retiredVehicle(id: string): FleetVehicle {
@@ -52,18 +64,22 @@ function retiredVehicle(id: string): FleetVehicle {
 /** The committed plan with the latest positions. Never call it after writing runs in `db`. */
 export async function readFleet(db: Database, context: Context): Promise<Fleet> {
   const { service, live, clock } = context;
-  const stored = await readRuns(db, lastRead.get(context) ?? new Map());
+  const stored = await readRuns(db, lastRead.get(context));
   lastRead.set(context, stored);
 
   const inService = service.vehicles.map((vehicle) => ({
     vehicle,
     position: live.positions.get(vehicle.id) ?? null,
-    visits: stored.get(vehicle.id)?.visits ?? NO_VISITS,
+    visits: stored.byVehicle.get(vehicle.id)?.visits ?? NO_VISITS,
   }));
-  const ids = new Set(service.vehicles.map(({ id }) => id));
-  const retired = [...stored]
-    .filter(([id, { visits }]) => !ids.has(id) && visits.length > 0)
-    .map(([id, { visits }]) => ({ vehicle: retiredVehicle(id), position: null, visits }));
+  const ids = vehicleIdsOf(service);
+  const retired = [...stored.byVehicle.values()]
+    .filter(({ vehicleId, visits }) => !ids.has(vehicleId) && visits.length > 0)
+    .map(({ vehicleId, visits }) => ({
+      vehicle: retiredVehicle(vehicleId),
+      position: null,
+      visits,
+    }));
   return {
     now: clock.now(),
     listeningSince: live.listeningSince,

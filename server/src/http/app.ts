@@ -1,10 +1,6 @@
 import { SECOND, SERVER_TIME_HEADER, toIso } from '@rideshare/rules';
 import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { guardRequest } from '../auth/guard';
 import { authRoutes } from '../auth/routes';
@@ -24,6 +20,7 @@ import { answerError } from './error-handler';
 import { healthRoutes } from './health';
 import { createLimits, MAX_BODY_BYTES } from './limits';
 import { describeApi } from './openapi';
+import { enforceShapes } from './shapes';
 import type { App, Routes } from './types';
 import { serveWebApp } from './web-app';
 
@@ -54,8 +51,7 @@ export async function buildApp(context: Context, extraRoutes: Routes[] = []): Pr
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>();
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  enforceShapes(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(new ApiError({ code: 'not_found' })));
   await applyBrowserPolicy(app, settings);

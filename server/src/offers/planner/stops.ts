@@ -2,6 +2,7 @@ import { DOOR_STOP_ID, metresBetween, type Point, type Refusal, type Stop } from
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
+import { oncePer } from '../../once-per';
 import type { Service } from '../../service/service';
 import type { Ask } from './types';
 
@@ -15,16 +16,11 @@ const SHORTEST_RIDE_METRES = 50;
 export type Walk = { stop: Stop; metres: number };
 export type StopPair = { pickup: Walk; dropoff: Walk };
 
-const indexes = new WeakMap<Service, KDBush>();
-
-function indexOf(service: Service): KDBush {
-  const known = indexes.get(service);
-  if (known) return known;
-  const index = new KDBush(service.stops.length, 16);
-  for (const { lon, lat } of service.stops) index.add(lon, lat);
-  indexes.set(service, index.finish());
-  return index;
-}
+const indexOf = oncePer(({ stops }: Service) => {
+  const index = new KDBush(stops.length, 16);
+  for (const { lon, lat } of stops) index.add(lon, lat);
+  return index.finish();
+});
 
 /** Nearest first. */
 function walksAt(
