@@ -34,6 +34,16 @@ export async function startBackingServices() {
     startFakeHyperswitch(),
   ]);
 
+  /** Saves a card through the processor's page, for a strict client. */
+  async function addCard(rider) {
+    const page = await rider.post('/payment-methods/setup', {
+      returnUrl: CALLBACK,
+      language: 'en',
+    });
+    const back = new URL(hyperswitch.completeLink(page.url));
+    await rider.post('/payment-methods', { token: back.searchParams.get('token') });
+  }
+
   /** Signs up with a mailed code, and saves a profile and a card. Resolves to the token. */
   async function signUp(url, profile) {
     const email = `${randomUUID()}@example.org`;
@@ -42,18 +52,14 @@ export async function startBackingServices() {
     const token = await signInThroughPage(url, { step: 'check', email, code });
     const rider = strict(httpClient(url, token));
     await rider.put('/riders/me', { ...TEST_PROFILE, ...profile });
-    const page = await rider.post('/payment-methods/setup', {
-      returnUrl: CALLBACK,
-      language: 'en',
-    });
-    const back = new URL(hyperswitch.completeLink(page.url));
-    await rider.post('/payment-methods', { token: back.searchParams.get('token') });
+    await addCard(rider);
     return token;
   }
 
   return {
     postgres,
     hyperswitch,
+    addCard,
     signUp,
     env: {
       DATABASE_URL: postgres.url,
