@@ -9,17 +9,27 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const [server, secondsPerStep = 5] = process.argv.slice(2);
 const STEPS = 6;
 
+function fail(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+if (!URL.canParse(server) || !process.env.DISPATCH_KEY) {
+  fail('Usage: DISPATCH_KEY=... node dispatch-client.mjs http://127.0.0.1:4000 [seconds per step]');
+}
+
 async function call(path, body) {
-  const response = await fetch(`${server}/dispatch/${path}`, {
+  const response = await fetch(new URL(`/dispatch/${path}`, server), {
     method: body ? 'POST' : 'GET',
     headers: {
       authorization: `Bearer ${process.env.DISPATCH_KEY}`,
       'content-type': 'application/json',
     },
     body: JSON.stringify(body),
-  });
+  }).catch(() => fail(`No server answers at ${server}.`));
+  if (response.status === 401) fail("DISPATCH_KEY is not the server's key.");
   const answer = response.status === 204 ? null : await response.json();
-  if (!response.ok) throw new Error(`${path}: ${answer.error.message}`);
+  if (!response.ok) fail(`${path}: ${answer.error.message}`);
   return answer;
 }
 

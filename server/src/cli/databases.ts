@@ -10,7 +10,7 @@ import type { Database } from '../db/database';
 import { type OpenDatabase, openEmbedded, openPostgres } from '../db/open';
 import { installation } from '../db/tables';
 import type { Service } from '../service/service';
-import { CommandError } from './command-error';
+import { causeOf, CommandError } from './command-error';
 
 type Purpose = typeof installation.$inferSelect.purpose;
 
@@ -27,9 +27,8 @@ export function demoFolder({ zone }: Service): string {
 }
 
 export async function connectPostgres(url: string, log: Logger): Promise<OpenDatabase> {
-  return openPostgres(url, log).catch((error: NodeJS.ErrnoException) => {
-    const { message, code } = (error.cause ?? error) as NodeJS.ErrnoException;
-    throw new CommandError(`Cannot use the database at DATABASE_URL: ${message || code}.`);
+  return openPostgres(url, log).catch((error: Error) => {
+    throw new CommandError(`Cannot use the database at DATABASE_URL: ${causeOf(error)}.`);
   });
 }
 

@@ -5,6 +5,9 @@ import { z } from 'zod';
 
 import type { Settings } from '../context';
 import { WEB_DIR } from '../paths';
+import { createHyperswitch } from '../payments/hyperswitch/hyperswitch';
+import { noProcessor } from '../payments/no-processor';
+import type { CardProcessor } from '../payments/processor';
 import { CommandError } from './command-error';
 
 function address(protocol: RegExp, example: string): z.ZodURL {
@@ -82,4 +85,12 @@ export function toSettings(
     proxyHops: environment.PROXY_HOPS,
     webDir: hasWebApp(webDir) ? webDir : null,
   };
+}
+
+export const NO_SERVICE_FILE = '--service or RIDESHARE_SERVICE must name the service file';
+
+export function processorFrom(environment: Environment): CardProcessor {
+  const { HYPERSWITCH_URL: url, HYPERSWITCH_API_KEY: apiKey } = environment;
+  if (!url || !apiKey) return noProcessor;
+  return createHyperswitch({ url, apiKey, profileId: environment.HYPERSWITCH_PROFILE_ID });
 }

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
 import { SECOND } from '@rideshare/rules';
-import { InvalidArgumentError, Option } from 'commander';
 
 import type { App } from '../http/types';
 import { CommandError } from './command-error';
@@ -11,19 +10,6 @@ export type Endpoint = { host: string; port: number };
 
 export const LOOPBACK = '127.0.0.1';
 const SHUTDOWN_DEADLINE = 25 * SECOND;
-
-export function wholeNumber(least: number, most: number): (text: string) => number {
-  return (text) => {
-    if (/^\d+$/.test(text) && Number(text) >= least && Number(text) <= most) return Number(text);
-    throw new InvalidArgumentError(`Expected a whole number from ${least} to ${most}.`);
-  };
-}
-
-export function portOption(): Option {
-  return new Option('--port <number>', 'the port to listen on; 0 picks a free one')
-    .argParser(wholeNumber(0, 65_535))
-    .default(4000);
-}
 
 function explainListenError(error: NodeJS.ErrnoException, { host, port }: Endpoint): never {
   if (error.code === 'EADDRINUSE') {

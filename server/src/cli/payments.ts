@@ -1,9 +1,9 @@
 import { DAY } from '@rideshare/rules';
-import { type Command, InvalidArgumentError } from 'commander';
-import { z } from 'zod';
+import type { Command } from 'commander';
 
 import { type Difference, reconcile, type Reconciliation } from '../payments/reconcile';
-import { CommandError } from './command-error';
+import { causeOf, CommandError } from './command-error';
+import { wholeNumber } from './options';
 import type { WithContext } from './with-context';
 
 const MEANINGS: Record<Difference['kind'], string> = {
@@ -16,12 +16,6 @@ const MEANINGS: Record<Difference['kind'], string> = {
 };
 
 const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
-
-function parseDays(text: string): number {
-  const days = z.coerce.number().int().min(1).max(3650).safeParse(text);
-  if (days.success) return days.data;
-  throw new InvalidArgumentError('Expected a whole number from 1 to 3650.');
-}
 
 function describeSide(side: Difference['ours']): string {
   return side ? `${dollars.format(side.amountCents / 100)} ${side.state}` : 'nothing';
@@ -42,13 +36,13 @@ export function addPaymentsCommand(program: Command, withContext: WithContext): 
     .description('check the fares collected')
     .command('reconcile')
     .description("compare our records with the card processor's; exit 1 if they differ")
-    .option('--days <days>', 'how far back to look', parseDays, 7)
+    .option('--days <days>', 'how far back to look', wholeNumber(1, 3650), 7)
     .option('--json', 'print JSON')
     .action(({ days, json }: { days: number; json?: boolean }) =>
       withContext(async (context) => {
         const result = await reconcile(context, context.clock.now() - days * DAY).catch(
           (error: Error) => {
-            throw new CommandError(`The records could not be compared: ${error.message}`);
+            throw new CommandError(`The records could not be compared: ${causeOf(error)}.`);
           },
         );
         console.log(json ? JSON.stringify(result, null, 2) : describe(result));

@@ -10,21 +10,18 @@ import type { App } from '../http/types';
 import { JOBS, startJobs } from '../jobs';
 import { type Hub, openHub } from '../live/hub';
 import { acceptSockets, positionTickJob, sessionCheckJob } from '../live/sockets';
-import { createHyperswitch } from '../payments/hyperswitch/hyperswitch';
-import { noProcessor } from '../payments/no-processor';
-import type { CardProcessor } from '../payments/processor';
 import type { Service } from '../service/service';
 import { claimDatabase, connectPostgres } from './databases';
-import { type Environment, readEnvironment, toSettings } from './environment';
 import {
-  checkEndpoint,
-  type Endpoint,
-  listen,
-  LOOPBACK,
-  portOption,
-  untilStopped,
-} from './lifecycle';
+  type Environment,
+  NO_SERVICE_FILE,
+  processorFrom,
+  readEnvironment,
+  toSettings,
+} from './environment';
+import { checkEndpoint, type Endpoint, listen, LOOPBACK, untilStopped } from './lifecycle';
 import { openService } from './open-service';
+import { portOption } from './options';
 
 type Running = { app: App; hub: Hub; stop: () => Promise<void> };
 
@@ -38,14 +35,6 @@ const ALWAYS_NEEDED = [
 const NEEDED_FOR_FARES = ['HYPERSWITCH_URL', 'HYPERSWITCH_API_KEY'] as const;
 
 type Setup = { service: Service; environment: Environment<(typeof ALWAYS_NEEDED)[number]> };
-
-export const NO_SERVICE_FILE = '--service or RIDESHARE_SERVICE must name the service file';
-
-export function processorFrom(environment: Environment): CardProcessor {
-  const { HYPERSWITCH_URL: url, HYPERSWITCH_API_KEY: apiKey } = environment;
-  if (!url || !apiKey) return noProcessor;
-  return createHyperswitch({ url, apiKey, profileId: environment.HYPERSWITCH_PROFILE_ID });
-}
 
 /** The service, and the settings that it needs. */
 async function readSetup(file?: string): Promise<Setup> {
@@ -84,7 +73,7 @@ async function runServe({
     log,
     clock: { now: Date.now },
     processor: processorFrom(environment),
-    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM, log),
     settings: toSettings(environment, { isSandbox: false, dispatchKey: environment.DISPATCH_KEY }),
   };
 

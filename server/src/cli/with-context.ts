@@ -9,9 +9,8 @@ import { openHub } from '../live/hub';
 import { createSandbox } from '../payments/sandbox/sandbox';
 import { CommandError } from './command-error';
 import { connectPostgres, demoFolder, openFolder, readPurpose } from './databases';
-import { readEnvironment, toSettings } from './environment';
+import { NO_SERVICE_FILE, processorFrom, readEnvironment, toSettings } from './environment';
 import { openService } from './open-service';
-import { NO_SERVICE_FILE, processorFrom } from './serve';
 
 export type WithContext = (work: (context: Context) => Promise<void>) => Promise<void>;
 
@@ -34,7 +33,11 @@ export function contextOpener(program: Command): WithContext {
     const clock = { now: Date.now };
     const live = await openHub(clock, log, pool);
     try {
-      const isSandbox = (await readPurpose(db)) === 'sandbox';
+      const purpose = await readPurpose(db);
+      // An empty list from the wrong database would pass for good news.
+      if (!purpose)
+        throw new CommandError('No server has run on that database. Check DATABASE_URL.');
+      const isSandbox = purpose === 'sandbox';
       if (!isSandbox && !file) throw new CommandError(NO_SERVICE_FILE);
       await work({
         db,

@@ -1,7 +1,7 @@
 import type { CardProcessor } from './processor';
 
 function refuse(): Promise<never> {
-  return Promise.reject(new Error('No card processor is configured'));
+  return Promise.reject(new Error('HYPERSWITCH_URL and HYPERSWITCH_API_KEY are not set'));
 }
 
 /** For a service whose rides are free. It holds no cards, so there are none to find or remove. */

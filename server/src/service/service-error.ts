@@ -42,12 +42,29 @@ export async function blaming<T>(where: string, read: () => T | Promise<T>): Pro
   }
 }
 
-/** Refuses a value that does not fit its shape, naming the key as in `vehicles[2].capacity`. */
+const MOST_FAULTS_SHOWN = 5;
+
+/** Names the key as in `vehicles[2].capacity`. */
+function keyOf({ path }: z.core.$ZodIssue): string {
+  const steps = path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
+  return steps.join('').replace(/^\./, '');
+}
+
+/** Refuses a value that does not fit its shape, with several faults so that one edit mends them. */
 export function parseShape<T>(where: string, shape: z.ZodType<T>, value: unknown): T {
-  const result = shape.safeParse(value);
+  const result = shape.safeParse(value, {
+    error: ({ input }) => (input === undefined ? 'is missing' : undefined),
+  });
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  const path = issue?.path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
-  const key = path?.join('').replace(/^\./, '');
-  throw new ServiceError(key ? `${where}, ${key}` : where, issue?.message ?? 'not valid');
+  const { issues } = result.error;
+  const [first, ...others] = issues
+    .slice(0, MOST_FAULTS_SHOWN)
+    .map((issue) => ({ key: keyOf(issue), message: issue.message }));
+  const causes = others.map(({ key, message }) => (key ? `${key}: ${message}` : message));
+  if (issues.length > MOST_FAULTS_SHOWN)
+    causes.push(`and ${issues.length - MOST_FAULTS_SHOWN} more`);
+  throw new ServiceError(
+    first?.key ? `${where}, ${first.key}` : where,
+    [first?.message, ...causes].join('; '),
+  );
 }

@@ -1,4 +1,4 @@
-import { dirname, isAbsolute, join } from 'node:path';
+import { basename, dirname, isAbsolute, join } from 'node:path';
 
 import {
   centsShape,
@@ -10,13 +10,17 @@ import {
 import { z } from 'zod';
 
 import { MAX_BYTES, MAX_COUNT } from './limits';
-import { parseShape } from './service-error';
+import { parseShape, ServiceError } from './service-error';
 import { readJson } from './text-file';
 import { timezoneShape } from './timezone';
 
 const MAX_FARE_CENTS = 100_000;
 
 const textShape = z.string().trim().min(1);
+const pathShape = textShape.refine(
+  (path) => !/^https?:/i.test(path),
+  'expected a path; download the file, and name your copy',
+);
 const fareShape = z
   .int('expected whole cents, such as 250 for $2.50')
   .pipe(centsShape.max(MAX_FARE_CENTS));
@@ -52,11 +56,11 @@ const seasonShape = z
 /** Unknown keys are refused, since a misspelt one would silently leave a default in force. */
 const serviceFileShape = z
   .strictObject({
-    feed: textShape.optional(),
+    feed: pathShape.optional(),
     locations: z.array(textShape).min(1).optional(),
-    polygon: textShape.optional(),
-    stops: textShape.optional(),
-    streets: textShape.optional(),
+    polygon: pathShape.optional(),
+    stops: pathShape.optional(),
+    streets: pathShape.optional(),
     streetsAttribution: textShape.optional(),
     name: textShape.max(100).optional(),
     isSample: z.boolean().default(false),
@@ -91,6 +95,10 @@ const serviceFileShape = z
 export type ServiceFile = z.infer<typeof serviceFileShape> & { path: string };
 
 export async function readServiceFile(path: string): Promise<ServiceFile> {
+  if (/\.zip$/i.test(path)) {
+    const example = JSON.stringify({ feed: basename(path) });
+    throw new ServiceError(path, `this is a feed; name it in a service file, as in ${example}`);
+  }
   const file = parseShape(path, serviceFileShape, await readJson(path, MAX_BYTES.serviceFile));
   for (const key of ['feed', 'polygon', 'stops', 'streets'] as const) {
     const named = file[key];

@@ -11,7 +11,7 @@ import { bookFirstOffer, requestOffers } from '../../../test/shared/rider-calls'
 import { writeSampleService } from '../../../test/shared/sample-service';
 import { bundledCommand } from '../support/command';
 import { need } from '../support/needs';
-import { postgresBin } from '../support/postgres';
+import { freePort, postgresBin } from '../support/postgres';
 import { startBackingServices } from '../support/production';
 import { submitSignInForm } from '../support/sign-in-page';
 import { openSocket } from '../support/stand-in';
@@ -79,6 +79,19 @@ test('has no controls and no sample accounts, and shows no code', async () => {
 test("keeps the demo off its database, so no simulated van ends a rider's trip", async () => {
   const { code, stderr } = await run(['demo', '--port', '0'], env());
   expect([code, stderr]).toEqual([1, expect.stringContaining('belongs to `rideshare serve`')]);
+});
+
+test('says at its start that the mail server cannot be used', async () => {
+  const SMTP_URL = `smtp://127.0.0.1:${await freePort()}`;
+  const server = await start(['serve', '--port', '0'], { ...env(), SMTP_URL });
+  await expect.poll(() => server.stdout, PATIENCE).toContain('SMTP_URL cannot be used');
+  await server.stop();
+});
+
+test('the desk refuses a database that no server has run on', async () => {
+  const DATABASE_URL = services.postgres.url.replace(/postgres$/, 'template1');
+  const { code, stderr } = await run(['paratransit', 'list'], { ...env(), DATABASE_URL });
+  expect([code, stderr]).toEqual([1, expect.stringContaining('Check DATABASE_URL')]);
 });
 
 test('a trip booked on one process is followed live on the other', async () => {

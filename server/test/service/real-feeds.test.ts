@@ -1,9 +1,8 @@
-import { isOpenAt } from '@rideshare/rules';
+import { isOpenAt, partsOf } from '@rideshare/rules';
 import { area } from '@turf/area';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { loadService } from '../../src/service/load-service';
-import { partsOf } from '../../src/service/polygons';
 import { startServer } from '../support/harness';
 import { realData } from '../support/needs';
 import { bookRide } from './book-ride';

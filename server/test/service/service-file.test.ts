@@ -66,6 +66,11 @@ test('a polygon and a list of stops make a service, with the defaults filled in'
 
 test.each([
   [{ flatFare: 100 }, 'Unrecognized key: "flatFare"'],
+  [{ feed: 'https://example.org/feed.zip' }, 'feed: expected a path; download the file'],
+  [
+    { vehicles: [{ ...van(1), colour: undefined, color: 'red' }] },
+    'vehicles[0].colour: is missing; vehicles[0]: Unrecognized key: "color"',
+  ],
   [{ flatFareCents: 2.5 }, 'flatFareCents: expected whole cents'],
   [{ flatFareCents: undefined }, '"flatFareCents" is missing'],
   [{ polygon: undefined }, '"polygon" is missing'],
