@@ -69,7 +69,8 @@ export function rowReader(
       const names = cells.map(columnName);
       const missing = required.find((name) => !names.includes(name));
       const twice = names.find((name, index) => name !== '' && names.indexOf(name) < index);
-      if (missing) throw new ServiceError(`${file}, row ${number}`, `no ${missing} column`);
+      const hint = cells.length === 1 ? '; expected a header, with commas between its names' : '';
+      if (missing) throw new ServiceError(`${file}, row ${number}`, `no ${missing} column${hint}`);
       if (twice) throw new ServiceError(`${file}, row ${number}`, `two ${twice} columns`);
       header = { columns: new Map(names.map((name, index) => [name, index])), width: cells.length };
       return;

@@ -44,6 +44,12 @@ export async function blaming<T>(where: string, read: () => T | Promise<T>): Pro
 
 const MOST_FAULTS_SHOWN = 5;
 
+function plainerMessage(issue: z.core.$ZodRawIssue): string | undefined {
+  if (issue.input === undefined) return 'is missing';
+  const isDate = issue.code === 'invalid_format' && issue.format === 'date';
+  return isDate ? 'expected a date as YYYY-MM-DD' : undefined;
+}
+
 /** Names the key as in `vehicles[2].capacity`. */
 function keyOf({ path }: z.core.$ZodIssue): string {
   const steps = path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
@@ -52,9 +58,7 @@ function keyOf({ path }: z.core.$ZodIssue): string {
 
 /** Refuses a value that does not fit its shape, with several faults so that one edit mends them. */
 export function parseShape<T>(where: string, shape: z.ZodType<T>, value: unknown): T {
-  const result = shape.safeParse(value, {
-    error: ({ input }) => (input === undefined ? 'is missing' : undefined),
-  });
+  const result = shape.safeParse(value, { error: plainerMessage });
   if (result.success) return result.data;
   const { issues } = result.error;
   const [first, ...others] = issues

@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 
 import { MAX_BYTES, MAX_COUNT } from './limits';
-import { parseShape, ServiceError } from './service-error';
+import { parseShape, printable, ServiceError } from './service-error';
 import { readJson } from './text-file';
 import { timezoneShape } from './timezone';
 
@@ -62,7 +62,7 @@ const serviceFileShape = z
     stops: pathShape.optional(),
     streets: pathShape.optional(),
     streetsAttribution: textShape.optional(),
-    name: textShape.max(100).optional(),
+    name: z.string().transform(printable).pipe(textShape.max(100)).optional(),
     isSample: z.boolean().default(false),
     timezone: timezoneShape.optional(),
     serviceHours: weekShape.optional(),

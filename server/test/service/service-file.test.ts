@@ -71,6 +71,7 @@ test.each([
     { vehicles: [{ ...van(1), colour: undefined, color: 'red' }] },
     'vehicles[0].colour: is missing; vehicles[0]: Unrecognized key: "color"',
   ],
+  [{ closedDates: ['7/4/2027'] }, 'closedDates[0]: expected a date as YYYY-MM-DD'],
   [{ flatFareCents: 2.5 }, 'flatFareCents: expected whole cents'],
   [{ flatFareCents: undefined }, '"flatFareCents" is missing'],
   [{ polygon: undefined }, '"polygon" is missing'],

@@ -27,7 +27,7 @@ async function readFullFares(feed: Feed): Promise<Row[]> {
   const usual = categories
     .filter((row) => row.get('is_default_fare_category') === '1')
     .map((row) => row.get('rider_category_id'));
-  const products = await feed.rows('fare_products.txt', []);
+  const products = await feed.rows('fare_products.txt', ['fare_product_id', 'amount', 'currency']);
   return products.filter((row) => ['', ...usual].includes(row.get('rider_category_id')));
 }
 
@@ -37,7 +37,7 @@ async function readFullFares(feed: Feed): Promise<Row[]> {
  */
 export async function readLegFare(feed: Feed, routeIds: Set<string>): Promise<number> {
   const where = feed.pathOf('fare_leg_rules.txt');
-  const rules = await feed.rows('fare_leg_rules.txt', []);
+  const rules = await feed.rows('fare_leg_rules.txt', ['fare_product_id']);
   const products = await readFullFares(feed);
   const routes = [
     ...(await feed.rows('routes.txt', ['route_id'])),

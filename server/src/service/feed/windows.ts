@@ -66,6 +66,7 @@ export async function readWindows(
     }
     if (!interval || row.get('pickup_type') === NO_PICKUP) return;
 
+    if (id === '') throw new ServiceError(row.where, 'the window names no zone, group or stop');
     const trip = trips.get(row.get('trip_id'));
     if (!trip) throw row.refusal('trip_id', 'a trip of trips.txt');
     const bookingRuleId = row.get('pickup_booking_rule_id');
