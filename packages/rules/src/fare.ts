@@ -2,7 +2,7 @@ import { type Eligibility, isApprovedAt } from './eligibility';
 import type { Fare, TripRequestInput } from './shapes/booking';
 import type { ServiceZone } from './shapes/zone';
 
-export type ZoneFares = Pick<
+type ZoneFares = Pick<
   ServiceZone,
   'flatFareCents' | 'paratransitFareCents' | 'currency' | 'timezone'
 >;

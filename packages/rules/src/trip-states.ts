@@ -3,10 +3,10 @@ import type { Refusal } from './shapes/errors';
 import type { Trip, TripState } from './shapes/trip';
 import { MINUTE, SECOND } from './time';
 
-export const WAITING_STATES = ['booked', 'dispatched', 'arriving'] as const;
-export const ACTIVE_STATES = [...WAITING_STATES, 'onboard'] as const;
+const WAITING_STATES = ['booked', 'dispatched', 'arriving'] as const;
+const ACTIVE_STATES = [...WAITING_STATES, 'onboard'] as const;
 
-export const TRIP_LIMITS: Record<TripMode, number> = { now: 1, scheduled: 5 };
+const TRIP_LIMITS: Record<TripMode, number> = { now: 1, scheduled: 5 };
 export const ARRIVING_WITHIN = 3 * MINUTE;
 export const FREE_CANCELLATION_NOTICE = 10 * MINUTE;
 export const NO_SHOW_GRACE = 5 * MINUTE;
@@ -36,7 +36,7 @@ export function waitsUntil(trip: Pick<Trip, 'pickupWindowEnd'>): number {
   return Date.parse(trip.pickupWindowEnd) + NO_SHOW_GRACE;
 }
 
-export type CancellationTerms = {
+type CancellationTerms = {
   isLate: boolean;
   chargeCents: number;
   /** Cancelling is free before this instant; null when it is free until boarding. */

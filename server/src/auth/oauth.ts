@@ -27,7 +27,7 @@ export const authorisationQueryShape = z.object({
   state: z.string().regex(/^[ -~]{1,200}$/),
   ui_locales: languageShape.catch('en'),
 });
-export type AuthorisationQuery = z.infer<typeof authorisationQueryShape>;
+type AuthorisationQuery = z.infer<typeof authorisationQueryShape>;
 
 export const tokenRequestShape = z.object({
   grant_type: z.literal('authorization_code'),
@@ -93,7 +93,7 @@ function modelFor(context: Context): OAuth2Server.AuthorizationCodeModel {
   };
 }
 
-export type OAuth = {
+type OAuth = {
   /** The address that takes a rider who has proved `email` back to the app. */
   authorise: (query: AuthorisationQuery, email: string) => Promise<string>;
   exchange: (request: FastifyRequest) => Promise<z.infer<typeof tokenShape>>;

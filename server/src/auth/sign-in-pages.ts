@@ -5,7 +5,7 @@ import { type Html, html } from '../http/html';
 import type { Page } from '../http/page';
 import { SIGN_IN_TEXT, type SignInProblem } from './sign-in-text';
 
-export type SignInView = {
+type SignInView = {
   language: Language;
   email: string;
   problem?: SignInProblem;

@@ -16,7 +16,7 @@ export const signInFormShape = z.object({
 });
 type SignInForm = z.infer<typeof signInFormShape>;
 
-export type StepResult = { provenEmail: string } | { status: number; page: Page };
+type StepResult = { provenEmail: string } | { status: number; page: Page };
 
 const emailShape = z.email({ pattern: z.regexes.html5Email }).max(254).regex(/@.+\./);
 

@@ -18,7 +18,7 @@ function safeMessage(error: Error): string {
 }
 
 /** Names the fields to keep, because libraries hang rows, recipients and requests on errors. */
-export function describeError(error: unknown): LoggedError {
+function describeError(error: unknown): LoggedError {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.constructor.name,

@@ -9,14 +9,14 @@ const RIDE_ALLOWANCE = 6 * HOUR;
 /** The least warning that a rider gets of a failed renewal, and the gap between two tries. */
 const RENEWAL_NOTICE = DAY;
 
-export type Standing = Pick<PaymentRow, 'goal' | 'holds' | 'pickupAt'>;
+type Standing = Pick<PaymentRow, 'goal' | 'holds' | 'pickupAt'>;
 
 export type ProcessorCall = {
   call: 'authorise' | 'capture' | 'void' | 'refund';
   hold: Hold;
 };
 
-export type Step =
+type Step =
   | ProcessorCall
   | { call: null; newHold: Hold['purpose']; at: number }
   | { call: null; newHold: null; at: null };

@@ -16,7 +16,7 @@ import { resolveZone } from './zone';
 
 export { ServiceError } from './service-error';
 
-export type LoadOptions = {
+type LoadOptions = {
   /** Decides which of a feed's seasons is the usual week, and whether its calendar has expired. */
   now?: number;
   onProgress?: (progress: Progress) => void;

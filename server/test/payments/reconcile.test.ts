@@ -7,7 +7,7 @@ import { addPaymentsCommand } from '../../src/cli/payments';
 import { sandboxHolds } from '../../src/payments/sandbox/tables';
 import { START } from '../support/harness';
 import { bookRide, drive, runUntil } from '../support/rides';
-import { declineHolds, finishRide, start, intercept, LATER, timeOut } from './support';
+import { declineHolds, finishRide, intercept, LATER, start, timeOut } from './support';
 
 async function reconcileOn({ context }, ...args) {
   const program = new Command().exitOverride().configureOutput({ writeErr: () => undefined });

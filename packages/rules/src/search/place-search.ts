@@ -5,7 +5,7 @@ import { COST, createTermIndex, type TermIndex } from './term-index';
 import { JOINING_WORDS, searchTermsOf, wordsOf } from './words';
 
 /** A stop, a saved place, or any other point with a name. */
-export type NamedPoint = Point & { name: string; aliases?: string[]; twin?: Stop['twin'] };
+type NamedPoint = Point & { name: string; aliases?: string[]; twin?: Stop['twin'] };
 
 /** `alias` is the landmark that matched, or null when the name did. */
 export type PlaceMatch<T> = { place: T; alias: string | null };

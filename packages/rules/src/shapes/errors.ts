@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { instantShape } from './common';
 
 /** Why a well-formed call was refused; each travels with status 409. */
-export const REFUSAL_CODES = [
+const REFUSAL_CODES = [
   'outside_zone',
   'too_close',
   'too_soon',

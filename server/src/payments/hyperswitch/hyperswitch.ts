@@ -8,7 +8,7 @@ import { authorise, cancel, capture, refund } from './holds';
 import { listHolds, readPayment, toHold } from './payments';
 import { paymentLinkShape } from './shapes';
 
-export type HyperswitchSettings = {
+type HyperswitchSettings = {
   /** The operator's own instance. There is no default, so that nothing goes to a hosted one. */
   url: string;
   apiKey: string;
