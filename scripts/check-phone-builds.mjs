@@ -14,12 +14,12 @@ import {
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+
+import { ROOT, TOOL_SETTINGS } from './lib/shell.mjs';
 
 const require = createRequire(import.meta.url);
 const { AndroidConfig } = require('expo/config-plugins');
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const IOS_APP = 'ios/OnDemandRideshare';
 const CONFIG_FILES = [
   'package.json',
@@ -29,9 +29,7 @@ const CONFIG_FILES = [
   'src/constants',
 ];
 const ENV = {
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_OFFLINE: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
+  ...TOOL_SETTINGS,
   CI: '1',
   RIDESHARE_APP_ID: '',
 };
@@ -127,18 +125,7 @@ function checkBundles(folder) {
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   run(
     'expo/bin/cli',
-    [
-      'export',
-      '-p',
-      'ios',
-      '-p',
-      'android',
-      '--max-workers',
-      '2',
-      '--output-dir',
-      folder,
-      ...bytecode,
-    ],
+    ['export', '-p', 'ios', '-p', 'android', '--output-dir', folder, ...bytecode],
     ROOT,
   );
   const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));

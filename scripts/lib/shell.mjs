@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-const TOOL_SETTINGS = {
+export const TOOL_SETTINGS = {
   PATH: [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter),
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
@@ -33,16 +33,22 @@ export async function run(command) {
   if (!(await succeeds(command))) fail(command);
 }
 
-/** Like `run`, for a long and talkative tool: it shows a dot every 2 s, and its output on failure. */
-export async function runQuietly(command) {
+/** Like `succeeds`, but the output is shown only after a failure. */
+export async function succeedsQuietly(command) {
   const child = start(command, 'pipe');
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (part) => output.push(part));
-  const progress = setInterval(() => process.stdout.write('.'), 2000);
   const [code] = await once(child, 'close');
+  if (code !== 0) console.log(`\n> ${command}\n${Buffer.concat(output)}`);
+  return code === 0;
+}
+
+/** Like `run`, for a long and talkative tool: it shows a dot every 2 s, and its output on failure. */
+export async function runQuietly(command) {
+  const progress = setInterval(() => process.stdout.write('.'), 2000);
+  if (!(await succeedsQuietly(command))) fail(command);
   clearInterval(progress);
-  console.log(code === 0 ? ' done' : `\n${Buffer.concat(output)}`);
-  if (code !== 0) fail(command);
+  console.log(' done');
 }
 
 export function announce(step) {

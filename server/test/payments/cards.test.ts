@@ -7,7 +7,7 @@ import { sandboxCards } from '../../src/payments/sandbox/tables';
 import { allRows } from '../support/all-rows';
 import { START } from '../support/harness';
 import { bookRide, drive, ledgerOf, refusal, reload, runUntil } from '../support/rides';
-import { finishRide, start, intercept, LATER, timeOut } from './support';
+import { finishRide, intercept, LATER, start, timeOut } from './support';
 
 const returnUrl = 'rideshare://callback';
 

@@ -16,7 +16,7 @@ import {
   runUntil,
 } from '../support/rides';
 import { testService } from '../support/test-service';
-import { finishRide, start, intercept, LATER } from './support';
+import { finishRide, intercept, LATER, start } from './support';
 
 const startWith = (zone, parts) => start({ service: testService({ zone }), ...parts });
 const FARES = { flatFareCents: 250, paratransitFareCents: 125 };

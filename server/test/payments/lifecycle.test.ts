@@ -14,7 +14,7 @@ import {
   runUntil,
   sendEvent,
 } from '../support/rides';
-import { declineHolds, finishRide, start, intercept, LATER, loseAnswer, timeOut } from './support';
+import { declineHolds, finishRide, intercept, LATER, loseAnswer, start, timeOut } from './support';
 
 async function offered(profile) {
   const server = await start();
