@@ -1,6 +1,6 @@
 import { isInsideZone, type Point, type ZonePolygon } from '@rideshare/rules';
 
-import { cornersOf, outlineOf } from './outline';
+import { cornersOf, cornersOfZone } from './shape';
 
 /** About 220 m of latitude. */
 const CELL_DEGREES = 0.002;
@@ -23,5 +23,5 @@ export function frameFor(focus: Point[], location: Point | null, polygon: ZonePo
     return cornersOf(focus.flatMap((point) => cellAround(point, focus.length === 1 ? 1 : 0)));
   }
   if (location && isInsideZone(location, polygon)) return cellAround(location, NEIGHBOURHOOD);
-  return outlineOf(polygon).corners;
+  return cornersOfZone(polygon);
 }

@@ -14,8 +14,8 @@ import { useFormat } from '@/hooks/use-format';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useTheme } from '@/hooks/use-theme';
 
-import { cornersOf, outlineOf } from './outline';
 import { useMapPalette } from './palette';
+import { cornersOf, ringsOf } from './shape';
 import { stopsInView, type Viewport } from './stops-in-view';
 import type { MapSurfaceProps } from './types';
 
@@ -109,7 +109,7 @@ export function MapSurface({ ref, ...props }: MapSurfaceProps): ReactElement {
         onPick?.({ lat: coordinate.latitude, lon: coordinate.longitude }, null);
       }}
     >
-      {outlineOf(polygon).parts.map(([outer = [], ...holes], index) => (
+      {ringsOf(polygon).map(([outer = [], ...holes], index) => (
         <Polygon
           key={index}
           coordinates={outer.map(toCoordinate)}

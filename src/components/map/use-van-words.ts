@@ -8,7 +8,7 @@ export type Words = { text: string; spoken: string };
 
 type VanLook = Pick<FleetVehicle, 'colour' | 'plate'>;
 
-type VanWords = {
+export type VanWords = {
   /** "White van" */
   describe: (van: VanLook) => string;
   /** "White van, plate R D E 2 1 4", for screen readers. */

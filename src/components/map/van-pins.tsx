@@ -1,7 +1,7 @@
 import { type Point, POSITION_INTERVAL, type Vehicle } from '@rideshare/rules';
 import { useIsFocused } from 'expo-router';
 import BusFront from 'lucide-react-native/icons/bus-front';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Surface } from '@/components/ui/surface';
@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/use-now';
 import { useVehicles } from '@/hooks/use-vehicles';
 
 import { MapPin } from './map-pin';
-import { useVanWords, type Words } from './use-van-words';
+import { useVanWords, type VanWords, type Words } from './use-van-words';
 
 /** Vans look the same in every theme, as they do on the street. */
 const { card: WHITE, accent: GOLD, hero: NAVY, edge: GREY, line: PALE_GREY } = themes.light;
@@ -32,7 +32,8 @@ const VanDisc = memo(function VanDisc({ isStale }: { isStale: boolean }): ReactE
   );
 });
 
-type VanPinProps = Point & Pick<Vehicle, 'colour' | 'plate'> & { lastSeen: Words | null };
+type VanPinProps = Point &
+  Pick<Vehicle, 'colour' | 'plate'> & { lastSeen: Words | null; identify: VanWords['identify'] };
 
 /** Takes plain values, so that a van that stands still is skipped and one that moves keeps its name. */
 const VanPin = memo(function VanPin({
@@ -41,8 +42,9 @@ const VanPin = memo(function VanPin({
   colour,
   plate,
   lastSeen,
+  identify,
 }: VanPinProps): ReactElement {
-  const name = useVanWords().identify({ colour, plate });
+  const name = identify({ colour, plate });
   const label = lastSeen ? `${name}. ${lastSeen.spoken}` : name;
   return (
     <MapPin point={{ lat, lon }} label={label} layer={lastSeen ? 1 : 3} isMoving>
@@ -61,14 +63,20 @@ const VanPin = memo(function VanPin({
 
 export function VanPins({ vans }: { vans: Vehicle[] }): ReactElement[] {
   const now = useNow(POSITION_INTERVAL);
-  const words = useVanWords();
+  const { identify, lastSeen } = useVanWords();
   return vans.map(({ id, lat, lon, colour, plate, updatedAt }) => (
-    <VanPin key={id} {...{ lat, lon, colour, plate }} lastSeen={words.lastSeen(updatedAt, now)} />
+    <VanPin
+      key={id}
+      {...{ lat, lon, colour, plate, identify }}
+      lastSeen={lastSeen(updatedAt, now)}
+    />
   ));
 }
 
-/** The only part of a map that a position tick renders again. */
+const NO_VANS: Vehicle[] = [];
+
+/** The only part of a map that a position tick renders again, and that in short slices. */
 export function FleetPins(): ReactElement {
   const fleet = useVehicles(useIsFocused());
-  return <VanPins vans={fleet.data ?? []} />;
+  return <VanPins vans={useDeferredValue(fleet.data ?? NO_VANS, NO_VANS)} />;
 }

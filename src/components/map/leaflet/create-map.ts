@@ -37,11 +37,21 @@ export function createMap(container: HTMLElement, { isEmbedded, isStill }: Behav
 
 /** Markers only show things, so they take neither focus nor taps. */
 export function markerAdder(map: Map): AddMarker {
-  return (content, point, layer) =>
-    marker(toLatLng(point), {
+  return (content, point, layer) => {
+    const added = marker(toLatLng(point), {
       icon: divIcon({ html: content, className: '', iconSize: [0, 0] }),
       zIndexOffset: layer * 10_000,
       interactive: false,
       keyboard: false,
     }).addTo(map);
+    return {
+      moveTo: (next, slides) => {
+        // A whole fleet's slides would hold up the page, and from far out they are a pixel or two.
+        const isSeen = map.getZoom() >= FAR_ZOOM && map.getBounds().contains(toLatLng(next));
+        added.getElement()?.classList.toggle('map-pin-moving', slides && isSeen);
+        added.setLatLng(toLatLng(next));
+      },
+      remove: () => void added.remove(),
+    };
+  };
 }

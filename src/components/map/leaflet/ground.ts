@@ -1,8 +1,8 @@
 import type { Streets, ZonePolygon } from '@rideshare/rules';
 import { canvas, layerGroup, type LayerGroup, type Map, polygon, polyline } from 'leaflet';
 
-import { outlineOf } from '../outline';
 import type { MapPalette } from '../palette';
+import { ringsOf } from '../shape';
 import type { Walk } from '../types';
 import { toLatLng } from './lat-lng';
 
@@ -36,7 +36,7 @@ export function streetLayer(map: Map, streets: Streets, palette: MapPalette): La
 
 /** The zone's edge, and a veil over everything outside it, holes included. */
 export function zoneLayer(zone: ZonePolygon, palette: MapPalette, isFaint: boolean): LayerGroup {
-  const rings = outlineOf(zone).parts.flatMap((part) => part.map((ring) => ring.map(toLatLng)));
+  const rings = ringsOf(zone).flatMap((part) => part.map((ring) => ring.map(toLatLng)));
   return layerGroup([
     polygon([WORLD, ...rings], {
       stroke: false,
