@@ -136,3 +136,18 @@ test('Acceptance check 11: a declined card makes no trip, and another books the 
   const trip = await rider.get(`/trips/${await booking.book()}`);
   expect(trip.card.last4).toBe(spare.last4);
 });
+
+test('presses that come faster than the screen is drawn each count, in order', async ({
+  booking,
+}) => {
+  await booking.openRequest();
+  const looksPressed = await booking.button('More passengers').evaluate(async (button) => {
+    button.click();
+    button.click();
+    await Promise.resolve();
+    return Number(button.ownerDocument.defaultView.getComputedStyle(button).opacity) < 1;
+  });
+  expect(looksPressed).toBe(true);
+  await booking.findRides();
+  await expect(booking.offers.first()).toContainText('$3.00');
+});

@@ -11,6 +11,7 @@ import { Platform, Pressable, type View, type ViewProps } from 'react-native';
 
 import { mergeStyles } from './merge-styles';
 import { type Fill, fills } from '@/constants/theme';
+import { usePress } from '@/hooks/use-press';
 import { useTheme } from '@/hooks/use-theme';
 
 import { FillContext } from './surface';
@@ -75,6 +76,14 @@ export function Tappable({
   const { colors } = useTheme();
   const control = useRef<View>(null);
   useImperativeHandle<View | null, View | null>(ref, () => control.current);
+  const act = (): void => {
+    if (isDisabled) return;
+    notePress(control);
+    onPress();
+  };
+  const { press: hold, isHeld } = usePress(act);
+  // A choice answers with its new state, which a screen reader looks for straight away.
+  const answer = rest['aria-checked'] === undefined ? hold : act;
 
   // react-native-web gives Space only to buttons, and leaves Enter on a link to an href.
   const onKeyDown = (press: KeyPress): void => {
@@ -82,7 +91,7 @@ export function Tappable({
     onKey?.(press);
     if (role === 'button' || press.key !== (role === 'link' ? 'Enter' : ' ')) return;
     press.preventDefault();
-    if (!press.repeat) onPress();
+    if (!press.repeat) answer();
   };
   const browserProps: object =
     Platform.OS === 'web' ? { onKeyDown, lang: language, 'aria-describedby': description?.id } : {};
@@ -97,11 +106,8 @@ export function Tappable({
       accessibilityHint={description?.text}
       accessibilityLanguage={language}
       disabled={isDisabled}
-      onPress={() => {
-        notePress(control);
-        onPress();
-      }}
-      className={`min-h-12 min-w-12 active:opacity-70 ${className}`}
+      onPress={answer}
+      className={`min-h-12 min-w-12 active:opacity-70 ${isHeld ? 'opacity-70' : ''} ${className}`}
       style={mergeStyles(fill && { backgroundColor: colors[fills[fill].background] }, style)}
       {...browserProps}
       {...rest}
