@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
@@ -5,6 +8,17 @@ const config = getDefaultConfig(__dirname);
 
 // expo-sqlite runs on WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
+
+// In a browser, a library's inner modules run when they are first used, which shortens the start.
+// The app's own imports still run in order, since its stores subscribe to each other on import.
+const source = join(__dirname, 'src');
+const ownFiles = readdirSync(source, { recursive: true }).map((file) => [join(source, file), true]);
+const expoOptions = config.transformer.getTransformOptions;
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  const { transform } = await expoOptions(entries, options, ...rest);
+  const inlineRequires = options.platform === 'web' && { blockList: Object.fromEntries(ownFiles) };
+  return { transform: { ...transform, inlineRequires } };
+};
 
 // Metro keeps unused exports. These libraries re-export large parts that the app never calls; to
 // use one, take it off this list.
