@@ -112,6 +112,38 @@ describe('a scheduled ride', () => {
     expect(orderOf(book(book(fleet, 'b', party), 'c').runs[0])).toBe('+c -c +a -a +b -b');
   });
 
+  describe('at a time that is taken', () => {
+    /** The one van is full from `from` minutes ahead, for about `length` minutes. */
+    const fullFrom = (from, length) => {
+      const terms = {
+        seats: 6,
+        windowEnd: inMinutes(from + 1),
+        boardingTime: (length / 2) * MINUTE,
+      };
+      const party = rideFor('full', corner(2, 2), corner(2, 3), from, terms);
+      return fleetOf([runAt(1, corner(2, 0), { visits: oneByOne(party) })]);
+    };
+    const choicesAt = (minutes, fleet) =>
+      quote(fleet, { requestedTime: inMinutes(minutes), destination: corner(2, 4) }).map(
+        ({ ride, reasons }) => [(ride.windowStart - NOW) / MINUTE, ...reasons],
+      );
+
+    test('is offered the nearest windows after and before it', () => {
+      expect(choicesAt(120, fullFrom(120, 16))).toEqual([
+        [129, 'later_window'],
+        [115, 'earlier_window'],
+      ]);
+    });
+
+    test('is offered an earlier window where there is no later one', () => {
+      expect(choicesAt(120, fullFrom(120, 60))).toEqual([[115, 'earlier_window']]);
+    });
+
+    test('is offered no earlier window with less than the least notice', () => {
+      expect(choicesAt(64, fullFrom(64, 16)).map(([minutes]) => minutes)).toEqual([73]);
+    });
+  });
+
   test('that is due soon goes to a van on the road rather than a silent one', () => {
     const fleet = fleetOf([runAt(2, null), runAt(1, corner(10, 10))]);
     expect(quote(fleet, { requestedTime: inMinutes(60) })[0].vehicle.id).toBe('van-1');

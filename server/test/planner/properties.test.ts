@@ -89,7 +89,9 @@ function expectSoundOffer(offer, ask) {
   );
   expect([ride.windowStart % MINUTE, ride.windowEnd - ride.windowStart]).toEqual([0, 10 * MINUTE]);
   expect(ride.windowStart).toBeGreaterThanOrEqual(inMinutes(walkMinutesFor(walkMetres, ask.needs)));
-  expect(ride.windowStart).toBeGreaterThanOrEqual(ask.requestedTime ?? NOW);
+  expect(ride.windowStart < (ask.requestedTime ?? NOW)).toBe(
+    offer.reasons.includes('earlier_window'),
+  );
   expect(offer.etaPickup).toBeGreaterThanOrEqual(ride.windowStart);
   expect(offer.etaPickup).toBeLessThanOrEqual(ride.windowEnd);
   expect(offer.etaDropoff - offer.etaPickup).toBeLessThanOrEqual(ride.longestRide);
@@ -107,6 +109,8 @@ test('offers are sound, truly labelled, and none is worse than another in every 
       least_walking: (offer) => offer.walkMetres + offer.dropoffWalkMetres,
       earliest_arrival: (offer) => offer.etaDropoff,
       step_free: (offer) => (ask.arrangements.isStepFree ? unconfirmed(offer) : 0),
+      earlier_window: (offer) => Number(offer.ride.windowStart >= ask.requestedTime),
+      later_window: (offer) => Number(offer.ride.windowStart <= ask.requestedTime),
     };
     expect([1, 2, 3]).toContain(offers.length);
     for (const offer of offers) {

@@ -148,6 +148,8 @@ export const booking = {
       least_walking: 'Least walking',
       earliest_arrival: 'Earliest arrival',
       step_free: 'Best step-free access',
+      earlier_window: 'Earlier than you asked',
+      later_window: 'Later than you asked',
     },
     choose: 'Choose',
     chooseSpoken: 'Choose ride {{number}} of {{count}}',

@@ -151,6 +151,8 @@ export const booking: typeof en = {
       least_walking: 'Menos a pie',
       earliest_arrival: 'Llega antes',
       step_free: 'Mejor acceso sin escalones',
+      earlier_window: 'Antes de lo que pidió',
+      later_window: 'Después de lo que pidió',
     },
     choose: 'Elegir',
     chooseSpoken: 'Elegir el viaje {{number}} de {{count}}',

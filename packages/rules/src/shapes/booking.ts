@@ -62,7 +62,14 @@ export const fareShape = z.object({
 });
 export type Fare = z.infer<typeof fareShape>;
 
-export const OFFER_REASONS = ['soonest', 'least_walking', 'earliest_arrival', 'step_free'] as const;
+export const OFFER_REASONS = [
+  'soonest',
+  'least_walking',
+  'earliest_arrival',
+  'step_free',
+  'earlier_window',
+  'later_window',
+] as const;
 export type OfferReason = (typeof OFFER_REASONS)[number];
 
 /** What an offer promises, and a trip carries on. */

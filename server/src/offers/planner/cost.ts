@@ -1,8 +1,9 @@
-import { hasRamp, HOUR, MINUTE } from '@rideshare/rules';
+import { HOUR, MINUTE } from '@rideshare/rules';
 
 import type { Insertion } from './insertion';
 import type { Timeline } from './timeline';
 import type { Ride } from './types';
+import { wastesRamp } from './vehicles';
 
 // Costs are in milliseconds of a rider's wait. The weights were tuned on the simulated day.
 const RIDING = 0.5;
@@ -30,7 +31,7 @@ export function pickupCost(
   start: number,
   addedDriving: number,
 ): number {
-  const takesRamp = hasRamp(timeline.run.vehicle) && !ride.needsRamp;
+  const takesRamp = wastesRamp(timeline.run.vehicle, ride);
   const isDoubtful =
     !timeline.isReporting && ride.windowStart - timeline.now < SILENCE_MATTERS_WITHIN;
   return (

@@ -2,6 +2,6 @@ export { moveRide, placeRide } from './assign';
 export { planOffers } from './offers';
 export { findRide, withArrival, withBoarding, withoutRide, withRuns } from './progress';
 export { repairFleet } from './repair';
-export { type Forecast, forecastRun } from './timeline';
+export { forecastRun } from './timeline';
 export { travelTime } from './travel';
 export type * from './types';

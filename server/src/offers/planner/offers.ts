@@ -1,103 +1,14 @@
-import { isOpenAt, MINUTE, OFFER_LIFETIME, type Refusal, walkMinutesFor } from '@rideshare/rules';
+import { bookingHorizon, isOpenAt, MINUTE, type OfferReason, type Refusal } from '@rideshare/rules';
 
 import type { Service } from '../../service/service';
-import { rideOf } from './insertion';
-import { boardingTimeFor, longestRideFor } from './ride-terms';
-import { findPlacements } from './search';
+import { candidatesFor, idealFor, LONGEST_WAIT, type Quote } from './candidates';
 import { type Candidate, confirmedFirst, couldBeShortlisted, shortlist } from './shortlist';
 import { chooseStops, type StopPair } from './stops';
-import { CAREFUL, type Timeline, timelineOf } from './timeline';
-import { travelTime } from './travel';
-import type { Ask, Fleet, PlannedOffer, Ride } from './types';
-import { ceilToMinute, floorToMinute, inSameOrLaterWindow } from './windows';
+import { CAREFUL, timelineOf } from './timeline';
+import type { Ask, Fleet, PlannedOffer } from './types';
 
-/** How much later than the rider could be at the stop a pickup is still worth offering. */
-const LONGEST_WAIT = { now: 30 * MINUTE, scheduled: 20 * MINUTE };
-
-type Quote = {
-  fleet: Fleet;
-  service: Service;
-  ask: Ask;
-  timelines: readonly Timeline[];
-  isOpen: (instant: number) => boolean;
-};
-
-/** The ride between two stops, in the earliest window that the rider could make. */
-function wantedRide({ fleet, service, ask }: Quote, pair: StopPair, walkMinutes: number): Ride {
-  const pickup = { lat: pair.pickup.stop.lat, lon: pair.pickup.stop.lon };
-  const dropoff = { lat: pair.dropoff.stop.lat, lon: pair.dropoff.stop.lon };
-  const boardingTime = boardingTimeFor(ask);
-  const windowStart = Math.max(
-    ceilToMinute(fleet.now + walkMinutes * MINUTE),
-    floorToMinute(ask.requestedTime ?? fleet.now),
-  );
-  return {
-    tripId: '',
-    pickup,
-    dropoff,
-    windowStart,
-    windowEnd: windowStart + service.zone.pickupWindowMinutes * MINUTE,
-    longestRide: longestRideFor(travelTime(fleet.travel, pickup, dropoff), boardingTime),
-    boardingTime,
-    seats: ask.arrangements.seats,
-    wheelchairSpaces: ask.arrangements.wheelchairSpaces,
-    needsRamp: ask.arrangements.isStepFree,
-    arrivedAt: null,
-    boardedAt: null,
-    isImmediate: ask.requestedTime === null,
-  };
-}
-
-/** What a pair of stops would offer with a vehicle there on time and nobody else on board. */
-type Ideal = Omit<PlannedOffer, 'vehicle'>;
-
-function idealFor(quote: Quote, pair: StopPair): Ideal {
-  const { ask, fleet } = quote;
-  const walkMetres = Math.round(pair.pickup.metres);
-  const dropoffWalkMetres = Math.round(pair.dropoff.metres);
-  const walkMinutes = walkMinutesFor(walkMetres, ask.needs);
-  const ride = wantedRide(quote, pair, walkMinutes);
-  const drive = travelTime(fleet.travel, ride.pickup, ride.dropoff);
-  return {
-    ride,
-    pickupStop: pair.pickup.stop,
-    dropoffStop: pair.dropoff.stop,
-    etaPickup: ride.windowStart,
-    etaDropoff: ride.windowStart + ride.boardingTime + drive,
-    walkMetres,
-    walkMinutes,
-    dropoffWalkMetres,
-    dropoffWalkMinutes: walkMinutesFor(dropoffWalkMetres, ask.needs),
-    reasons: [],
-  };
-}
-
-function candidatesFor({ ask, timelines, isOpen }: Quote, ideal: Ideal): Candidate[] {
-  const isNow = ask.requestedTime === null;
-  const search = inSameOrLaterWindow(ideal.ride, {
-    latest: ideal.ride.windowStart + LONGEST_WAIT[isNow ? 'now' : 'scheduled'],
-    // A vehicle does not set off for a ride now until the rider has made up their mind.
-    spare: isNow ? OFFER_LIFETIME : 0,
-    followsVehicle: isNow,
-  });
-  const placements = findPlacements(timelines, {
-    ...search,
-    promise: (pickup) => {
-      const ride = search.promise(pickup);
-      return ride && isOpen(ride.windowStart) ? ride : null;
-    },
-  });
-  return placements.map(({ insertion, cost }) => {
-    const offer = {
-      vehicle: insertion.timeline.run.vehicle,
-      ...ideal,
-      ride: rideOf(insertion),
-      etaPickup: insertion.pickup.start,
-      etaDropoff: insertion.dropoff.start,
-    };
-    return { offer, cost };
-  });
-}
+/** A scheduled window that opens this much after the time asked for is no longer that time. */
+const NOT_AS_ASKED = 5 * MINUTE;
 
 /** The fleet is searched for a further stop only where the walk could pay off. */
 function offersBetween(quote: Quote, pairs: readonly StopPair[]): PlannedOffer[] {
@@ -107,6 +18,38 @@ function offersBetween(quote: Quote, pairs: readonly StopPair[]): PlannedOffer[]
     if (couldBeShortlisted(ideal, candidates)) candidates.push(...candidatesFor(quote, ideal));
   }
   return shortlist(candidates);
+}
+
+function offersFor(quote: Quote): PlannedOffer[] {
+  const { confirmed, usable } = quote.stops;
+  return confirmedFirst(offersBetween(quote, confirmed), offersBetween(quote, usable));
+}
+
+/** The offer whose window opens nearest before a time, with the notice that the service asks. */
+function offerBefore(quote: Quote, time: number): PlannedOffer | undefined {
+  const { earliest } = bookingHorizon(quote.service.zone, quote.fleet.now);
+  for (let lead = NOT_AS_ASKED; lead <= LONGEST_WAIT.scheduled; lead += NOT_AS_ASKED) {
+    const requestedTime = time - lead;
+    if (requestedTime < earliest) break;
+    const offers = offersFor({ ...quote, ask: { ...quote.ask, requestedTime } });
+    const offer = offers.find(({ ride }) => ride.windowStart < time);
+    if (offer) return offer;
+  }
+  return undefined;
+}
+
+/** Where the time asked for is taken, the rider may rather go before it than after. */
+function offersAround(quote: Quote, time: number): PlannedOffer[] {
+  const offers = offersFor(quote);
+  if (offers.some(({ ride }) => ride.windowStart < time + NOT_AS_ASKED)) return offers;
+  const earlier = offerBefore(quote, time);
+  if (!earlier) return offers;
+  const later = offers.slice(0, 1).map((offer) => labelled(offer, 'later_window'));
+  return [...later, labelled(earlier, 'earlier_window')];
+}
+
+function labelled(offer: PlannedOffer, reason: OfferReason): PlannedOffer {
+  return { ...offer, reasons: [reason] };
 }
 
 /** Reading the zone's clock is slow, and a quote asks about the same few minutes many times. */
@@ -126,10 +69,8 @@ export function planOffers(fleet: Fleet, service: Service, ask: Ask): PlannedOff
   const timelines = fleet.runs
     .map((run) => timelineOf(fleet, run, CAREFUL))
     .filter(({ isReporting }) => isReporting || ask.requestedTime !== null);
-  const quote = { fleet, service, ask, timelines, isOpen: openingHoursOf(service) };
-  const offers = confirmedFirst(
-    offersBetween(quote, stops.confirmed),
-    offersBetween(quote, stops.usable),
-  );
+  const quote = { fleet, service, ask, stops, timelines, isOpen: openingHoursOf(service) };
+  const offers =
+    ask.requestedTime === null ? offersFor(quote) : offersAround(quote, ask.requestedTime);
   return offers.length > 0 ? offers : { code: 'no_vehicle' };
 }

@@ -32,7 +32,7 @@ export type Search = {
   promise: (pickup: Step) => Ride | null;
 };
 
-export type Placement = { insertion: Insertion; cost: number };
+type Placement = { insertion: Insertion; cost: number };
 
 /** How many steps at the head of a run nothing may go before. */
 function committedSteps(timeline: Timeline): number {

@@ -2,15 +2,16 @@ import { MINUTE, type OfferReason } from '@rideshare/rules';
 import { least } from 'd3-array';
 
 import type { PlannedOffer } from './types';
+import { wastesRamp } from './vehicles';
 
 export type Candidate = { offer: PlannedOffer; cost: number };
 
 /** What a rider compares offers by. */
-export type Merits = Pick<PlannedOffer, 'ride' | 'etaDropoff' | 'walkMetres' | 'dropoffWalkMetres'>;
+type Merits = Pick<PlannedOffer, 'ride' | 'etaDropoff' | 'walkMetres' | 'dropoffWalkMetres'>;
 
 const MOST_OFFERS = 3;
 /** How much dearer for the fleet and its other riders a second or third offer may be. */
-const COST_OF_CHOICE = 3 * MINUTE;
+const COST_OF_CHOICE = { usual: 8 * MINUTE, takingRamp: 3 * MINUTE };
 
 type Measure = {
   reason: OfferReason;
@@ -56,12 +57,17 @@ export function couldBeShortlisted(merits: Merits, candidates: readonly Candidat
   return MEASURES.some((measure) => clearlyBeats(merits, leader, measure));
 }
 
+function isAffordable({ offer, cost }: Candidate, leader: Candidate): boolean {
+  const takesRamp = offer.vehicle !== leader.offer.vehicle && wastesRamp(offer.vehicle, offer.ride);
+  return cost <= leader.cost + COST_OF_CHOICE[takesRamp ? 'takingRamp' : 'usual'];
+}
+
 /** The leading candidate, and those that trade one thing for another. */
 export function shortlist(candidates: readonly Candidate[]): PlannedOffer[] {
   const first = leaderOf(candidates);
   if (!first) return [];
   const affordable = candidates
-    .filter(({ cost }) => cost <= first.cost + COST_OF_CHOICE)
+    .filter((candidate) => isAffordable(candidate, first))
     .sort((a, b) => a.cost - b.cost);
 
   const offers = [first.offer];

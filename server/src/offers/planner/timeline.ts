@@ -131,7 +131,7 @@ export function dropoffUnderWay({ steps: [first] }: Timeline): Ride | null {
   return first?.visit.kind === 'dropoff' && first.drive < AT_THE_STOP ? first.visit.ride : null;
 }
 
-export type Forecast = { visit: Visit; arrival: number; start: number };
+type Forecast = { visit: Visit; arrival: number; start: number };
 
 /** When the vehicle reaches each visit, and when boarding or alighting starts there. */
 export function forecastRun(fleet: Fleet, run: Run): Forecast[] {

@@ -14,6 +14,11 @@ export function canCarry(vehicle: FleetVehicle, ride: Ride): boolean {
   return hasRoomFor(vehicle, ride) && (hasRamp(vehicle) || !ride.needsRamp);
 }
 
+/** Whether the ride would keep a ramp from riders who need one. */
+export function wastesRamp(vehicle: FleetVehicle, ride: Ride): boolean {
+  return hasRamp(vehicle) && !ride.needsRamp;
+}
+
 export function isReporting(fleet: Fleet, { position }: Run): boolean {
   return position !== null && !isPositionStale(position.updatedAt, fleet.now);
 }
