@@ -2,10 +2,12 @@ import { HOUR, MINUTE, type ServiceZone, type Stop, type Streets } from '@ridesh
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { stopsKey, zoneKey } from '@/lib/query-keys';
-import { fetchStops, fetchStreets, fetchZone } from '@/lib/zone-api';
+import { fetchExactPolygon, fetchStops, fetchStreets, fetchZone } from '@/lib/zone-api';
 
 import { useHasSession } from './use-session';
 
+/** Under the zone's key, so that it goes stale with the zone. */
+const exactPolygonKey = [...zoneKey, 'polygon'] as const;
 const streetsKey = ['service', 'streets'] as const;
 
 /** These change only when the operator loads a new service file, and can be large. */
@@ -19,6 +21,22 @@ export function useZone(): UseQueryResult<ServiceZone> {
     queryKey: zoneKey,
     queryFn: fetchZone,
   });
+}
+
+/**
+ * The zone for telling a rider that a place is outside it: undefined until its exact edge has
+ * loaded. If that fails the outline has to do, and the server still decides.
+ */
+export function useExactZone(): ServiceZone | undefined {
+  const zone = useZone().data;
+  const { data: polygon, isFetched } = useQuery({
+    ...RARELY_CHANGES,
+    queryKey: exactPolygonKey,
+    queryFn: fetchExactPolygon,
+    enabled: zone?.isOutline === true,
+  });
+  if (!zone?.isOutline) return zone;
+  return isFetched ? { ...zone, polygon: polygon ?? zone.polygon } : undefined;
 }
 
 export function useStops(): UseQueryResult<Stop[]> {

@@ -8,6 +8,10 @@ const SAMPLE = resolve(__filename, '../../../server/sample');
 export function writeSampleService(folder, overrides = {}) {
   const sample = JSON.parse(readFileSync(join(SAMPLE, 'service.json'), 'utf8'));
   for (const key of ['polygon', 'stops', 'streets']) sample[key] = join(SAMPLE, sample[key]);
+  if (typeof overrides.polygon === 'object') {
+    writeFileSync(join(folder, 'zone.geojson'), JSON.stringify(overrides.polygon));
+    overrides = { ...overrides, polygon: 'zone.geojson' };
+  }
   const file = join(folder, 'service.json');
   writeFileSync(file, JSON.stringify({ ...sample, ...overrides }));
   return file;

@@ -10,6 +10,11 @@ export function isInsideZone(point: Point, polygon: ZonePolygon): boolean {
   return booleanPointInPolygon([point.lon, point.lat], polygon);
 }
 
+/** Each part is its outer ring followed by its holes. */
+export function partsOf(polygon: ZonePolygon): number[][][][] {
+  return polygon.type === 'Polygon' ? [polygon.coordinates] : polygon.coordinates;
+}
+
 export function metresBetween(from: Point, to: Point): number {
   return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
 }

@@ -1,4 +1,4 @@
-import { isInsideZone, type Point, type ZonePolygon } from '@rideshare/rules';
+import { isInsideZone, partsOf, type Point, type ZonePolygon } from '@rideshare/rules';
 import { bbox } from '@turf/bbox';
 import { type Geom, union } from 'polyclip-ts';
 import { z } from 'zod';
@@ -25,11 +25,6 @@ const polygonShape = z.discriminatedUnion(
   ],
   'expected a Polygon or a MultiPolygon',
 );
-
-/** Each part is an outer ring followed by its holes. */
-export function partsOf(polygon: ZonePolygon): number[][][][] {
-  return polygon.type === 'Polygon' ? [polygon.coordinates] : polygon.coordinates;
-}
 
 /** One outline for all the features. A lone feature keeps its coordinates exactly. */
 export async function mergePolygons(file: string, features: Feature[]): Promise<ZonePolygon> {

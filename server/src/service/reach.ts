@@ -1,10 +1,10 @@
-import type { Point, ZonePolygon } from '@rideshare/rules';
+import { partsOf, type Point, type ZonePolygon } from '@rideshare/rules';
 import { area } from '@turf/area';
 import { bbox } from '@turf/bbox';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
-import { insideTest, partsOf } from './polygons';
+import { insideTest } from './polygons';
 
 const SAMPLES = 1500;
 const MAX_GRID_SIDE = 100;

@@ -11,8 +11,11 @@ import { z } from 'zod';
 
 import type { Routes } from '../http/types';
 import { constantAnswer } from './constant-answer';
+import { outlineOf } from './outline';
 
 export const serviceRoutes: Routes = (app, { service }) => {
+  const answerZone = constantAnswer(service.zone);
+  const answerOutline = constantAnswer(outlineOf(service.zone));
   const answerAllStops = constantAnswer(service.stops);
   let search: PlaceSearch<Stop> | undefined;
 
@@ -22,10 +25,17 @@ export const serviceRoutes: Routes = (app, { service }) => {
       config: { access: 'public' },
       schema: {
         summary: 'The service zone, its hours and its fare',
+        querystring: z.object({
+          polygon: z
+            .enum(['exact', 'outline'])
+            .optional()
+            .describe('With `outline`, a polygon of over 3,000 vertices comes simplified'),
+        }),
         response: { 200: serviceZoneShape },
       },
     },
-    constantAnswer(service.zone),
+    (request, reply) =>
+      (request.query.polygon === 'outline' ? answerOutline : answerZone)(request, reply),
   );
 
   app.get(

@@ -1,6 +1,7 @@
 import {
   displayPhone,
   hasRamp,
+  partsOf,
   type ServiceSpan,
   type ServiceZone,
   spansOn,
@@ -9,7 +10,6 @@ import {
 import { area } from '@turf/area';
 import { bbox } from '@turf/bbox';
 
-import { partsOf } from './polygons';
 import type { Service } from './service';
 import { printable } from './service-error';
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useEndNames } from '@/hooks/use-end-names';
-import { useZone } from '@/hooks/use-zone';
+import { useExactZone } from '@/hooks/use-zone';
 import { announce } from '@/lib/announce';
 import type { EndName } from '@/lib/draft-store';
 
@@ -26,7 +26,7 @@ const MAP_SHARE_OF_HEIGHT = 0.55;
 export function PinSheet({ end, location, onPick, onClose }: PinSheetProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const zone = useZone().data;
+  const zone = useExactZone();
   const { endAtPoint, endAtStop, nameOf } = useEndNames();
   const [pin, setPin] = useState<TripEnd | null>(null);
 

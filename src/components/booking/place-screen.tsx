@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/screen';
 import { useStartTrip } from '@/hooks/use-start-trip';
+import { useExactZone } from '@/hooks/use-zone';
 import { editDraft, rememberPlace, useDraftStore } from '@/lib/draft-store';
 import { useLocationStore } from '@/lib/location-store';
 
@@ -18,6 +19,8 @@ export function PlaceScreen(): ReactElement {
   const { origin, destination } = useDraftStore((state) => state.draft);
   const here = useLocationStore((state) => state.point);
   const { startTripTo } = useStartTrip(router.replace);
+  // Loaded ahead, so that Trip request opens without a wait.
+  useExactZone();
   const isNewTrip = !params.end;
   const end = params.end === 'origin' ? 'origin' : 'destination';
   const start = isNewTrip ? here : (origin ?? here);

@@ -14,7 +14,7 @@ import { useCards } from '@/hooks/use-cards';
 import { useFormat } from '@/hooks/use-format';
 import { useRider } from '@/hooks/use-rider';
 import { type TripRequestForm, useTripRequest } from '@/hooks/use-trip-request';
-import { useZone } from '@/hooks/use-zone';
+import { useExactZone, useZone } from '@/hooks/use-zone';
 import { useDraftStore } from '@/lib/draft-store';
 import { useOfferStore } from '@/lib/offer-store';
 
@@ -109,11 +109,12 @@ function RequestForm({ zone, rider }: { zone: ServiceZone; rider: Rider }): Reac
 export function RequestScreen(): ReactElement {
   const { t } = useTranslation();
   const zone = useZone();
+  const exactZone = useExactZone();
   const rider = useRider();
   const cards = useCards();
   const isLoaded = useDraftStore((state) => state.isLoaded);
-  if (isLoaded && zone.data && rider.data && cards.isFetched) {
-    return <RequestForm zone={zone.data} rider={rider.data} />;
+  if (isLoaded && exactZone && rider.data && cards.isFetched) {
+    return <RequestForm zone={exactZone} rider={rider.data} />;
   }
 
   const failed = [zone, rider].find(({ data, error }) => !data && error);

@@ -7,15 +7,32 @@ import { ZoneMap } from '@/components/map/zone-map';
 import { Button } from '@/components/ui/button';
 import { useEndNames } from '@/hooks/use-end-names';
 import { useStartTrip } from '@/hooks/use-start-trip';
-import { useZone } from '@/hooks/use-zone';
+import { useExactZone } from '@/hooks/use-zone';
 
 /** The map stays on the rider or the zone, wherever the pin lands. */
 const NO_FOCUS: Point[] = [];
 
+type RideToPinProps = { pin: TripEnd; onPress: () => void };
+
+function RideToPin({ pin, onPress }: RideToPinProps): ReactElement {
+  const { t } = useTranslation();
+  const zone = useExactZone();
+  const { nameOf } = useEndNames();
+  const isOutside = zone !== undefined && !isInsideZone(pin, zone.polygon);
+  return (
+    <Button
+      size="small"
+      className="-mt-3"
+      label={t('booking.home.rideTo', { place: nameOf(pin) })}
+      disabledReason={isOutside ? t('booking.place.outside') : null}
+      onPress={onPress}
+    />
+  );
+}
+
 export function HomeMap({ location }: { location: Point | null }): ReactElement | null {
   const { t } = useTranslation();
-  const zone = useZone().data;
-  const { endAtPoint, endAtStop, nameOf } = useEndNames();
+  const { endAtPoint, endAtStop } = useEndNames();
   const { startTripTo } = useStartTrip();
   const [pin, setPin] = useState<TripEnd | null>(null);
   if (!useIsMapShown()) return null;
@@ -36,15 +53,7 @@ export function HomeMap({ location }: { location: Point | null }): ReactElement 
         focus={NO_FOCUS}
         onPick={(point, stop) => setPin(stop ? endAtStop(stop) : endAtPoint(point))}
       />
-      {pin && zone ? (
-        <Button
-          size="small"
-          className="-mt-3"
-          label={t('booking.home.rideTo', { place: nameOf(pin) })}
-          disabledReason={isInsideZone(pin, zone.polygon) ? null : t('booking.place.outside')}
-          onPress={() => rideTo(pin)}
-        />
-      ) : null}
+      {pin ? <RideToPin pin={pin} onPress={() => rideTo(pin)} /> : null}
     </>
   );
 }

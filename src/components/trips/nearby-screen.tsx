@@ -4,8 +4,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { outlineOf } from '@/components/map/outline';
 import { ScreenMap } from '@/components/map/screen-map';
+import { cornersOfZone } from '@/components/map/shape';
 import { useIsMapShown } from '@/components/map/use-map-shown';
 import { Button } from '@/components/ui/button';
 import { MapScreen } from '@/components/ui/map-screen';
@@ -19,7 +19,7 @@ import { NearbyStops, NearbyVans } from './nearby-lists';
 const KINDS = ['stops', 'vans'] as const;
 
 function middleOf(polygon: ZonePolygon): Point {
-  const [southWest, northEast] = outlineOf(polygon).corners;
+  const [southWest, northEast] = cornersOfZone(polygon);
   return { lat: (southWest.lat + northEast.lat) / 2, lon: (southWest.lon + northEast.lon) / 2 };
 }
 

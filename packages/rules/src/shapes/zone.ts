@@ -31,6 +31,8 @@ export const serviceZoneShape = z.object({
   id: idShape,
   name: z.string(),
   polygon: zonePolygonShape,
+  /** Set where the polygon has been simplified, so that its edge is only approximate. */
+  isOutline: z.literal(true).optional(),
   timezone: z.string(),
   /** The usual week. */
   serviceHours: z.array(serviceSpanShape),
