@@ -15,8 +15,6 @@ import { tripKeys } from '@/lib/trip-cache';
 
 import { useHasSession } from './use-session';
 
-export { riderKey };
-
 export function useRider(): UseQueryResult<Rider> {
   return useQuery({
     queryKey: riderKey,

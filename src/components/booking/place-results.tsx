@@ -1,13 +1,7 @@
-import {
-  createPlaceSearch,
-  type Point,
-  type SavedPlace,
-  type Stop,
-  type TripEnd,
-} from '@rideshare/rules';
+import type { Point, Stop, TripEnd } from '@rideshare/rules';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui/list';
@@ -15,6 +9,7 @@ import { EmptyState } from '@/components/ui/states';
 import { useEndNames } from '@/hooks/use-end-names';
 import { usePlaces } from '@/hooks/use-places';
 import { announce } from '@/lib/announce';
+import { searchAmong } from '@/lib/place-index';
 
 import { StopRow } from './stop-row';
 
@@ -29,7 +24,7 @@ const MAX_RESULTS = 12;
 /** The count is spoken once typing pauses, not after each letter. */
 const TYPING_PAUSE = 900;
 
-/** Stays mounted while the query is empty, so that the index is built only once. */
+/** Stays mounted while the query is empty, so that the index is ready for the first letter. */
 export function PlaceResults({
   stops,
   query,
@@ -38,15 +33,7 @@ export function PlaceResults({
 }: PlaceResultsProps): ReactElement | null {
   const { t } = useTranslation();
   const { endAtStop } = useEndNames();
-  const saved = usePlaces().data;
-  const search = useMemo(
-    () =>
-      createPlaceSearch<Stop | (SavedPlace & { name: string })>([
-        ...(saved ?? []).map((place) => ({ ...place, name: place.label })),
-        ...stops,
-      ]),
-    [saved, stops],
-  );
+  const search = searchAmong(stops, usePlaces().data);
   const matches = search(query, { near, limit: MAX_RESULTS });
   const count = matches.length;
 
