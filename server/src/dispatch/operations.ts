@@ -3,7 +3,7 @@ import { eq, isNull } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { editFleet, type FleetEdit, replaceRuns } from '../fleet/edit-fleet';
-import { readFleet } from '../fleet/read-fleet';
+import { readFleet, vehicleIdsOf } from '../fleet/read-fleet';
 import { ApiError } from '../http/api-error';
 import { forecastRun, moveRide } from '../offers/planner';
 import { riders } from '../riders/tables';
@@ -60,7 +60,7 @@ export function reportPositions(
   { service, clock, live }: Context,
   reports: PositionReport[],
 ): void {
-  const known = new Set(service.vehicles.map(({ id }) => id));
+  const known = vehicleIdsOf(service);
   const heard = reports.filter(({ vehicleId }) => known.has(vehicleId));
   const updatedAt = clock.now();
   live.sharePositions(

@@ -54,7 +54,9 @@ async function readRuns(db: Database, known = snapshotOf([])): Promise<Snapshot>
   return current.sumOfVersions === (rows[0]?.sumOfVersions ?? 0) ? current : readRuns(db);
 }
 
-const vehicleIdsOf = oncePer(({ vehicles }: Service) => new Set(vehicles.map(({ id }) => id)));
+export const vehicleIdsOf = oncePer(
+  ({ vehicles }: Service) => new Set(vehicles.map(({ id }) => id)),
+);
 
 /** Stands for a vehicle that has left the service file: with no seats, it must shed its rides. */
 function retiredVehicle(id: string): FleetVehicle {

@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { z } from 'zod';
 
+import { buildApp } from '../../src/http/app';
 import { CALLS_PER_ADDRESS, CALLS_PER_SESSION, MAX_BODY_BYTES } from '../../src/http/limits';
 import { startServer } from '../support/harness';
 
@@ -38,6 +40,18 @@ async function post(url, payload) {
 }
 
 describe('answers', () => {
+  test('hold only the fields that their shape names, and never a malformed one', async () => {
+    const response = { 200: z.array(z.object({ id: z.string() })) };
+    const echo = (app) =>
+      app.post('/echo', { config: { access: 'public' }, schema: { response } }, ({ body }) => body);
+    const app = await buildApp(server.context, [echo]);
+    const answerTo = (payload) => app.inject({ method: 'POST', url: '/echo', payload });
+
+    expect((await answerTo([{ id: 'a', needs: ['deaf'] }])).json()).toEqual([{ id: 'a' }]);
+    expect((await answerTo([{ id: 1 }])).json().error.code).toBe('server_error');
+    await app.close();
+  });
+
   test("carry the server's time and are never cached", async () => {
     const { headers } = await get('/ready');
     expect(Date.parse(headers['x-server-time'])).toBe(server.clock.now());

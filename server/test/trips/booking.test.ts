@@ -47,6 +47,17 @@ describe('asking for a ride', () => {
     expect(await ask({ at: START + DAY })).toMatchObject({ status: 201 });
   });
 
+  test('offers that have yet to be fetched are for their rider only, while signed in', async () => {
+    const server = await serverFor();
+    const [owner, other] = [await server.addRider(), await server.addRider()];
+    const { body } = await owner.post('/requests', tripRequest());
+    const path = `/requests/${body.id}/proposals`;
+
+    expect((await other.get(path)).status).toBe(404);
+    await owner.delete('/auth/session');
+    expect((await owner.get(path)).status).toBe(401);
+  });
+
   test('offers stay the same, last 90 seconds and are forgotten after a day', async () => {
     const server = await serverFor();
     const [early, late] = [await server.addRider(), await server.addRider()];
