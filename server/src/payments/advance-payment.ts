@@ -31,7 +31,8 @@ async function callProcessor(
   if (call === 'void' && hold.state === 'requested' && !(await processor.findHold(hold.id))) {
     return clock.now() < hold.requestedAt + ABANDON_AFTER ? 'pending' : 'abandoned';
   }
-  return (await processor[call](hold.id)).state;
+  const { state } = await processor[call](hold.id);
+  return call === 'capture' && state === 'declined' ? 'refused' : state;
 }
 
 async function tryCall(

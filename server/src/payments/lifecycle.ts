@@ -29,6 +29,7 @@ const PROGRESS: Record<HoldState, number> = {
   abandoned: 1,
   authorised: 2,
   declined: 3,
+  refused: 3,
   lapsed: 3,
   voided: 3,
   captured: 4,
@@ -80,6 +81,8 @@ export function nextStep(payment: Standing): Step {
   if (goal === 'hold') return renewalStep(payment);
   if (goal === 'void' || kept?.state === 'captured') return NOTHING_LEFT;
   if (kept) return { call: 'capture', hold: kept };
+  // The fare may have been taken, so a person must look before it is charged again.
+  if (newestIn(holds, 'refused')) return NOTHING_LEFT;
   const last = holds.at(-1);
   if (!last || last.purpose === 'charge') return NOTHING_LEFT;
   return { call: null, newHold: 'charge', at: last.requestedAt };

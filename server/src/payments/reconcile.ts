@@ -21,8 +21,8 @@ const LOOKUPS_AT_ONCE = 8;
 /** Our records are read from this much earlier, in case the processor's clock is ahead of ours. */
 const CLOCK_ALLOWANCE = HOUR;
 
-/** States in which the rider's money is neither held nor taken. */
-const SPENT = ['abandoned', 'declined', 'lapsed', 'voided'];
+/** States in which, as far as the processor knows, the rider's money is neither held nor taken. */
+const SPENT = ['abandoned', 'declined', 'refused', 'lapsed', 'voided'];
 
 function kindOf(
   payment: PaymentRow,

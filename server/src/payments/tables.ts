@@ -27,9 +27,10 @@ export type CardRow = typeof paymentMethods.$inferSelect;
 
 /**
  * `requested` and `refunding` are written before the processor is called, so that a crash leaves
- * a trace. `abandoned` is a request that never reached it.
+ * a trace. `abandoned` is a request that never reached it. `refused` was granted, and then its
+ * capture failed, which an acquirer also answers for a fare that it has already taken.
  */
-export type HoldState = HoldOutcome | 'requested' | 'abandoned' | 'refunding';
+export type HoldState = HoldOutcome | 'requested' | 'abandoned' | 'refunding' | 'refused';
 
 export type Hold = {
   id: string;

@@ -252,4 +252,12 @@ describe('a ride that outlasts its hold', () => {
     await runUntil(server, START + 30 * DAY);
     expect(await books()).toEqual(['capture_failed', 'lapsed 100']);
   });
+
+  test('a hold whose capture is refused is not replaced, since the fare may have been taken', async () => {
+    const { server, trip, books } = await booked(LATER);
+    intercept(server, { capture: async (take) => ({ ...(await take()), state: 'declined' }) });
+    await finishRide(server, trip);
+    await runUntil(server, START + 30 * DAY);
+    expect(await books()).toEqual(['capture_failed', 'captured 100']);
+  });
 });
