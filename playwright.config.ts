@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     actionTimeout: 20_000,
+    // A page's requests can be intercepted only while no worker stands before them.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: LAUNCH_OPTIONS,
   },

@@ -19,12 +19,14 @@ function readOfflineFiles(page) {
 const untilSaved = (page, text) =>
   expect.poll(async () => (await readOfflineFiles(page)).includes(text)).toBe(true);
 
-/** The page's own files still load, as they do on a phone, but the server does not answer. */
-async function cutOffServer(page, backend) {
-  await backend.sockets({ down: true });
-  await page.route('**/*', (route) =>
-    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
-  );
+/** The paths that the service worker has stored, once it has stored them all. */
+function readStoredPaths(page) {
+  return page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const requests = await Promise.all(stores.map((store) => store.keys()));
+    return requests.flat().map(({ url }) => new URL(url).pathname);
+  });
 }
 
 test('Acceptance check 1: a new rider signs in, sets up a profile, and sees the zone and no trips', async ({
@@ -72,29 +74,40 @@ test('a sign-in that is closed or fails can be tried again, and an ended session
   await expect(page.getByRole('main').getByText('You were signed out.')).toBeVisible();
 });
 
-test('Acceptance check 10: offline, the trip shows under the Offline banner with Cancel off, after a restart too', async ({
-  app,
-  backend,
-  page,
-}) => {
-  const rider = await backend.addRider();
-  const trip = await rider.book({ requestedTime: await inTwoHours(backend) });
-  await app.open('/my-trips', { rider });
-  await untilSaved(page, trip.id);
-  await untilSaved(page, 'serviceHours');
-  await page.context().setOffline(true);
-  await expect(page.getByTestId('offline-banner')).toBeVisible();
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await cutOffServer(page, backend);
-  await page.context().setOffline(false);
-  await page.reload();
-  await expect(page.getByTestId('offline-banner')).toBeVisible();
-  await page.getByRole('link', { name: trip.dropoffStop.name }).click();
-  await expect(button(page, 'Cancel trip')).toBeDisabled();
+  test('Acceptance check 10: offline, the trip shows under the Offline banner with Cancel off, after a restart too', async ({
+    app,
+    backend,
+    page,
+  }) => {
+    const rider = await backend.addRider();
+    const trip = await rider.book({ requestedTime: await inTwoHours(backend) });
+    await app.open('/my-trips', { rider });
+    await untilSaved(page, trip.id);
+    await untilSaved(page, 'serviceHours');
+    const stored = await readStoredPaths(page);
+    expect(stored.filter((path) => !/^\/(_expo|assets)\//.test(path))).toEqual(['/index.html']);
+    await page.context().setOffline(true);
+    await expect(page.getByTestId('offline-banner')).toBeVisible();
 
-  await page.unrouteAll();
-  await expect(button(page, 'Cancel trip')).toBeEnabled();
-  await expect(page.getByTestId('offline-banner')).toHaveCount(0);
+    await page.reload();
+    await expect(page.getByTestId('offline-banner')).toBeVisible();
+    await page.getByRole('link', { name: trip.dropoffStop.name }).click();
+    await expect(button(page, 'Cancel trip')).toBeDisabled();
+
+    await page.context().setOffline(false);
+    await expect(button(page, 'Cancel trip')).toBeEnabled();
+    await expect(page.getByTestId('offline-banner')).toHaveCount(0);
+
+    // With a connection the page is the server's, which is how a new release arrives.
+    await page
+      .context()
+      .route('/', (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Newer</h1>' }));
+    await page.goto('/');
+    await expect(title(page)).toHaveText('Newer');
+  });
 });
 
 test('Field case: a cancellation tried offline is not sent on reconnecting', async ({
@@ -109,6 +122,8 @@ test('Field case: a cancellation tried offline is not sent on reconnecting', asy
   await page.route('**/*', (route) => route.abort());
   await button(page, 'Cancel for free').click();
   await expect(button(page, 'Cancel for free')).toBeDisabled();
+  // Said inside the sheet, since a screen reader may ignore the page behind it.
+  await expect(page.getByRole('dialog').locator('[aria-live]')).toContainText('no connection');
 
   const methods = new Set();
   page.on('request', (request) => methods.add(request.method()));

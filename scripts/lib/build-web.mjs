@@ -3,6 +3,7 @@ import { relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
+import { buildServiceWorker } from './build-service-worker.mjs';
 import { filesUnder } from './files.mjs';
 import { writeLicences } from './licences.mjs';
 import { announce, ROOT, runQuietly } from './shell.mjs';
@@ -30,9 +31,13 @@ export async function buildWeb(outDir) {
   await runQuietly(
     `expo export --platform web --clear --source-maps external --output-dir ${relative(ROOT, outDir)}`,
   );
-  const files = filesUnder(outDir);
-  const maps = files.filter((file) => file.endsWith('.map'));
-  writeLicences((await Promise.all(maps.map(takeSources))).flat(), outDir);
+  const maps = filesUnder(outDir).filter((file) => file.endsWith('.map'));
+  const sources = (await Promise.all(maps.map(takeSources))).flat();
+  writeLicences([...sources, ...(await buildServiceWorker(outDir))], outDir);
   announce('Compressing the web app');
-  await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(compress));
+  await Promise.all(
+    filesUnder(outDir)
+      .filter((file) => COMPRESSIBLE.test(file))
+      .map(compress),
+  );
 }

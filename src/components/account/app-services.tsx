@@ -13,6 +13,7 @@ import { localPushChannel } from '@/lib/local-push-channel';
 import { startNoticeDelivery } from '@/lib/notice-delivery';
 import { noteOpenTrip } from '@/lib/notice-store';
 import { startOfflineCache } from '@/lib/offline-cache';
+import { prepareOfflineStart } from '@/lib/offline-start';
 import { followOtherTabs } from '@/lib/other-tabs';
 import { useSessionStore } from '@/lib/session-store';
 
@@ -39,6 +40,8 @@ function RiderServices({ riderId }: { riderId: string }): null {
   // Always loaded, so that the offline copy has it and an ended session is found out at once.
   useRider();
   useReminders();
+  // Only once signed in, so that it takes nothing from a first visit.
+  useEffect(prepareOfflineStart, []);
 
   useEffect(() => {
     const stops = [

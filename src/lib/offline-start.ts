@@ -1,0 +1,2 @@
+/** Lets the app start without a connection. A phone has the app's files already. */
+export function prepareOfflineStart(): void {}
