@@ -1,3 +1,4 @@
+import { expectNoAxeViolations } from './support/audit';
 import { expect, test } from './support/fixtures';
 
 test.use({
@@ -20,16 +21,19 @@ test('a free service that is closed gives its next opening, and never asks for a
   await app.open('/home', { rider });
   await expect(booking.text(/Rides are free/)).toBeVisible();
   await expect(booking.text(/Next opening: Mon, Jan 18, 7:00\sAM/)).toBeVisible();
+  await expectNoAxeViolations(page);
 
   await booking.fillRequest(await rider.ends());
   await expect(page.getByRole('main').getByText(/closed at that time/)).toBeVisible();
   await expect(booking.submit).toBeDisabled();
+  await expectNoAxeViolations(page);
   await booking.button(/^Schedule for Mon, Jan 18, 7:00\sAM/).click();
 
   await booking.findRides();
   await expect(booking.offers.first()).toContainText('Free');
   await booking.chooseFirstOffer();
   await expect(booking.text('This ride is free. No card is needed.')).toBeVisible();
+  await expectNoAxeViolations(page);
   const trip = await rider.get(`/trips/${await booking.book()}`);
   expect(trip).toMatchObject({ mode: 'scheduled', fareCents: 0, paymentState: 'none' });
   expect(await backend.payments()).toEqual([]);

@@ -20,7 +20,7 @@ export async function expectNoAxeViolations(page, rules) {
 /** Runs in the page. The map is left out, since no task needs it. */
 function findLayoutFaults() {
   const isShown = (element) =>
-    element.checkVisibility() && !element.closest('.sr-only, .leaflet-container, #announcements');
+    element.checkVisibility() && !element.closest('.sr-only, .leaflet-container');
   const faults = [];
 
   const controls =
