@@ -84,7 +84,9 @@ test('Field case: a lost answer to a booking ends in one trip and one hold, acro
   booking,
   page,
 }) => {
-  const { rider } = await booking.openRequest();
+  // Or the van would set off, and its notice would name the stop that is picked below.
+  await backend.fleet({ paused: true });
+  const { rider, ends } = await booking.openRequest();
   await booking.findRides();
   await booking.chooseFirstOffer();
   await backend.fault({ method: 'POST', path: '/trips', dropResponse: true, times: 1000 });
@@ -94,10 +96,16 @@ test('Field case: a lost answer to a booking ends in one trip and one hold, acro
 
   await page.goto('/home');
   await expect(checking).toBeVisible();
+  await booking.fillRequest({ from: ends.to, to: ends.from });
+  await expect(booking.submit).toBeDisabled();
   await backend.clearFaults();
   const id = await booking.bookedTripId();
   expect(await rider.get('/trips?scope=upcoming')).toMatchObject([{ id }]);
   expect(await backend.payments()).toMatchObject([{ state: 'authorised' }]);
+
+  // The request that was begun meanwhile is still there.
+  await booking.button('Back').click();
+  await expect(booking.button('Finish your trip request')).toContainText(ends.from.name);
 });
 
 test('a saved place takes 4 presses, a nearby stop 4, and a repeat 3', async ({

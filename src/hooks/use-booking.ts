@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 
 import { type ApiError, isUnanswered } from '@/lib/api-error';
 import { bookTrip } from '@/lib/booking-api';
-import { restartDraft } from '@/lib/draft-store';
+import { finishDraft } from '@/lib/draft-store';
 import { hapticSuccess, hapticWarning } from '@/lib/haptics';
 import { dropOffers, useOfferStore } from '@/lib/offer-store';
 import { queryClient } from '@/lib/query-client';
@@ -33,7 +33,7 @@ function onBooked(trip: Trip): void {
   hapticSuccess();
   router.dismissTo('/home');
   router.push(`/ride/${trip.id}`);
-  restartDraft({ mode: 'now' });
+  finishDraft(trip);
   useOfferStore.setState({ unanswered: null });
 }
 

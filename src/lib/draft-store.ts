@@ -82,6 +82,15 @@ export function restartDraft(given: Partial<Draft> = {}, isRepeat = false): void
   }));
 }
 
+/** Clears the draft that became `trip`, but not another that was begun while its answer was awaited. */
+export function finishDraft(trip: Record<EndName, Point>): void {
+  const { origin, destination } = useDraftStore.getState().draft;
+  const isAnother =
+    (origin && !isSamePlace(origin, trip.origin)) ||
+    (destination && !isSamePlace(destination, trip.destination));
+  if (!isAnother) restartDraft({ mode: 'now' });
+}
+
 export function skipCard(): void {
   useDraftStore.setState({ hasSkippedCard: true });
 }
