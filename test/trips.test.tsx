@@ -137,8 +137,12 @@ test('My trips says that it is empty only once it knows, pages through the past,
   await waitFor(() => expect(cards().length).toBe(20));
   // By label, because finding a role among 20 cards takes seconds.
   const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
+  // A trip ends while the page is on its way, which reloads the list.
+  const late = await bookTrip(rider);
+  await server.control('faults', { method: 'GET', path: '/trips', times: 1, delayMs: 2000 });
   await pressLabel('Show older trips');
-  await waitFor(() => expect(cards().length).toBe(21));
+  await rider.api('POST', `/trips/${late.id}/cancel`, {});
+  await waitFor(() => expect(cards().length).toBe(22));
   expect(screen.queryByLabelText('Show older trips')).toBeNull();
 
   fireEvent.press(cards().at(-1));

@@ -17,12 +17,15 @@ import { TripCard } from './trip-card';
 const SCOPES = ['upcoming', 'past'] as const;
 type Scope = (typeof SCOPES)[number];
 
-function TripList({ trips, focusAt }: { trips: Trip[]; focusAt?: number }): ReactElement {
+function TripList({ trips, focusAfter }: { trips: Trip[]; focusAfter?: string }): ReactElement {
   return (
     <View role="list" className="gap-3">
       {trips.map((trip, index) => (
         <View key={trip.id} role="listitem">
-          <TripCard trip={trip} ref={index === focusAt ? moveFocus : undefined} />
+          <TripCard
+            trip={trip}
+            ref={focusAfter && trips[index - 1]?.id === focusAfter ? moveFocus : undefined}
+          />
         </View>
       ))}
     </View>
@@ -57,10 +60,15 @@ function UpcomingTrips(): ReactElement {
 function PastTrips(): ReactElement {
   const { t } = useTranslation();
   const past = usePastTrips();
-  const [firstNew, setFirstNew] = useState<number>();
-  const showMore = (): void => {
-    setFirstNew(past.data?.length);
-    void past.fetchNextPage();
+  const [lastSeen, setLastSeen] = useState<string>();
+  const showMore = async (): Promise<void> => {
+    const shown = past.data ?? [];
+    setLastSeen(shown.at(-1)?.id);
+    // A reload of the list, as when a trip ends, takes the place of the page that was asked for.
+    for (;;) {
+      const { data, hasNextPage, isError } = await past.fetchNextPage({ cancelRefetch: false });
+      if (isError || !hasNextPage || data?.length !== shown.length) return;
+    }
   };
   return (
     <>
@@ -69,7 +77,7 @@ function PastTrips(): ReactElement {
           trips.length === 0 ? (
             <NoTrips scope="past" />
           ) : (
-            <TripList trips={trips} focusAt={firstNew} />
+            <TripList trips={trips} focusAfter={lastSeen} />
           )
         }
       </QueryState>
@@ -79,7 +87,7 @@ function PastTrips(): ReactElement {
           variant="secondary"
           label={t('trips.list.more')}
           isLoading={past.isFetchingNextPage}
-          onPress={showMore}
+          onPress={() => void showMore()}
         />
       ) : null}
     </>
