@@ -70,7 +70,11 @@ test('a place is found, named and saved by keyboard, as plain text', async ({
   await app.open('/saved-places', { rider: await backend.addRider() });
   await button(page, 'Add a place').press('Enter');
   await page.getByRole('searchbox').fill('public library');
-  await page.getByRole('button', { name: /^Public Library/ }).press('Enter');
+  const result = page.getByRole('button', { name: /^Public Library/ });
+  await expect(result).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(result).toBeFocused();
+  await page.keyboard.press('Enter');
   await page.getByLabel('Name', { exact: true }).fill('<b>{{stop}}</b> $t(a)');
   await page.keyboard.press('Enter');
   await expect(button(page, 'Rename <b>{{stop}}</b> $t(a)')).toBeVisible();

@@ -2,8 +2,9 @@ import { MAX_QUERY_LENGTH, type Point, type TripEnd } from '@rideshare/rules';
 import { useNavigation } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { useIsMapShown } from '@/components/map/use-map-shown';
 import { Banner } from '@/components/ui/banner';
@@ -14,6 +15,7 @@ import { useDeviceLocation } from '@/hooks/use-device-location';
 import { useEndNames } from '@/hooks/use-end-names';
 import { useStops } from '@/hooks/use-zone';
 import type { EndName } from '@/lib/draft-store';
+import { moveFocus } from '@/lib/focus';
 
 import { PinSheet } from './pin-sheet';
 import { PlaceResults } from './place-results';
@@ -37,6 +39,7 @@ export function PlacePicker({ end, otherEnd = null, onPick }: PlacePickerProps):
   const [typed, setTyped] = useState('');
   const [isMapOpen, setIsMapOpen] = useState(false);
   const [isLost, setIsLost] = useState(false);
+  const firstResult = useRef<View>(null);
   const query = useDeferredValue(typed.trim());
 
   const pickHere = async (): Promise<void> => {
@@ -65,6 +68,7 @@ export function PlacePicker({ end, otherEnd = null, onPick }: PlacePickerProps):
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
+        onSubmitEditing={() => moveFocus(firstResult.current)}
         clearButtonMode="while-editing"
       />
       {query ? null : (
@@ -95,7 +99,13 @@ export function PlacePicker({ end, otherEnd = null, onPick }: PlacePickerProps):
       <QueryState query={stops}>
         {(all) => (
           <>
-            <PlaceResults stops={all} query={query} near={point} onPick={onPick} />
+            <PlaceResults
+              stops={all}
+              query={query}
+              near={point}
+              onPick={onPick}
+              firstRef={firstResult}
+            />
             {query ? null : (
               <PlaceShortcuts
                 stops={all}

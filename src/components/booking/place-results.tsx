@@ -1,8 +1,9 @@
 import type { Point, Stop, TripEnd } from '@rideshare/rules';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type Ref, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/states';
@@ -18,6 +19,7 @@ export type PlaceResultsProps = {
   query: string;
   near: Point | null;
   onPick: (end: TripEnd) => void;
+  firstRef: Ref<View>;
 };
 
 const MAX_RESULTS = 12;
@@ -30,6 +32,7 @@ export function PlaceResults({
   query,
   near,
   onPick,
+  firstRef,
 }: PlaceResultsProps): ReactElement | null {
   const { t } = useTranslation();
   const { endAtStop } = useEndNames();
@@ -56,10 +59,11 @@ export function PlaceResults({
   }
   return (
     <ListGroup>
-      {matches.map(({ place, alias }) =>
+      {matches.map(({ place, alias }, index) =>
         'label' in place ? (
           <ListRow
             key={place.id}
+            ref={index === 0 ? firstRef : undefined}
             icon={Star}
             label={place.label}
             detail={t('booking.place.savedOne')}
@@ -68,6 +72,7 @@ export function PlaceResults({
         ) : (
           <StopRow
             key={place.id}
+            ref={index === 0 ? firstRef : undefined}
             stop={place}
             alias={alias}
             from={near}

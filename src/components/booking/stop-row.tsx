@@ -1,8 +1,9 @@
 import { metresBetween, type Point, type Stop } from '@rideshare/rules';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/list';
 import { useFormat } from '@/hooks/use-format';
@@ -16,9 +17,10 @@ export type StopRowProps = {
   /** What a press does, where the list does not make that plain. */
   action?: string;
   onPress: () => void;
+  ref?: Ref<View>;
 };
 
-export function StopRow({ stop, alias, from, action, onPress }: StopRowProps): ReactElement {
+export function StopRow({ stop, alias, from, action, ...rest }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const name = format.stopName(stop);
@@ -36,7 +38,7 @@ export function StopRow({ stop, alias, from, action, onPress }: StopRowProps): R
       label={alias ?? name}
       detail={facts(format.distance).join(' · ')}
       spokenLabel={[alias ?? name, ...facts(format.distanceSpoken)].join(', ')}
-      onPress={onPress}
+      {...rest}
     />
   );
 }

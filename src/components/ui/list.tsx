@@ -1,5 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, isValidElement, type ReactElement, type ReactNode, useId } from 'react';
+import {
+  Children,
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useId,
+} from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '@/hooks/use-layout';
@@ -42,6 +49,8 @@ export type ListRowProps = {
   isDisabled?: boolean;
   /** Stands beside the row, not inside it, so it may hold controls of its own. */
   trailing?: ReactNode;
+  /** Reaches a row that can be pressed. */
+  ref?: Ref<View>;
 };
 
 export function ListRow({
@@ -53,6 +62,7 @@ export function ListRow({
   isDestructive = false,
   isDisabled = false,
   trailing,
+  ref,
 }: ListRowProps): ReactElement {
   const { isCramped } = useLayout();
   const detailId = useId();
@@ -76,6 +86,7 @@ export function ListRow({
   if (onPress) {
     row = (
       <Tappable
+        ref={ref}
         label={spokenLabel ?? label}
         description={detail && !spokenLabel ? { id: detailId, text: detail } : undefined}
         onPress={onPress}

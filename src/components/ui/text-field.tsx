@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, type Ref, useId } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { typeStyle } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
@@ -34,6 +34,8 @@ export function TextField({ label, hint, error, ...rest }: TextFieldProps): Reac
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.muted}
         textAlignVertical={rest.multiline ? 'top' : 'center'}
+        // A browser would drop the focus on Enter, and a screen reader would lose its place.
+        blurOnSubmit={Platform.OS === 'web' ? false : undefined}
         {...rest}
         className={`rounded-2xl bg-card px-4 py-3 ${rest.multiline ? 'min-h-32' : 'min-h-14'} ${error ? 'border-2 border-danger' : 'border border-edge'}`}
         style={{ fontFamily, fontSize, color: colors.body }}
