@@ -32,10 +32,13 @@ for (const tour of Object.keys(LISTED)) {
     backend,
     booking,
   }) => {
+    const uncaught = [];
+    page.on('pageerror', ({ message }) => uncaught.push(message));
     for (const { route, name, reach } of toursOf({ page, app, backend, booking })[tour]) {
       await test.step(`reach ${route}: ${name}`, reach);
       await auditEveryLook(page, `${route}: ${name}`);
     }
+    expect(uncaught).toEqual([]);
   });
 }
 

@@ -1,5 +1,5 @@
 import type { Streets, ZonePolygon } from '@rideshare/rules';
-import { canvas, layerGroup, type LayerGroup, type Map, polygon, polyline } from 'leaflet';
+import { Canvas, layerGroup, type LayerGroup, type Map, polygon, polyline } from 'leaflet';
 
 import type { MapPalette } from '../palette';
 import { ringsOf } from '../shape';
@@ -13,9 +13,16 @@ const WORLD: [number, number][] = [
   [-85, 180],
 ];
 
+/** Leaflet 1.9 can lose track of a frame that it asked for, and then draws on a removed canvas. */
+class RemovableCanvas extends Canvas {
+  _redraw(): void {
+    if (this._map) (Canvas.prototype as RemovableCanvas)._redraw.call(this);
+  }
+}
+
 /** Thousands of streets as two shapes on one canvas, wider as the map zooms in. */
 export function streetLayer(map: Map, streets: Streets, palette: MapPalette): LayerGroup {
-  const renderer = canvas({ pane: 'tilePane', padding: 0.5 });
+  const renderer = new RemovableCanvas({ pane: 'tilePane', padding: 0.5 });
   const ranks = [false, true].map((isMajor) => {
     const lines = streets.lines
       .filter((line) => line.isMajor === isMajor)
