@@ -14,7 +14,7 @@ test('Acceptance check 2: each offer for 2 passengers shows $2.00', async ({
   for (const offer of await booking.offers.all()) {
     await expect(offer).toContainText('$2.00');
     await expect(offer).toHaveAccessibleName(
-      /^Choose ride \d of \d, .*pickup between .* 2 dollars\.$/,
+      /^Choose ride \d of \d.* pickup between .* 2 dollars\.$/,
     );
   }
   await booking.chooseFirstOffer();

@@ -12,6 +12,8 @@ export type TimeFormat = {
   /** Like `time`, but always with the full date. */
   dateTime: (instant: Instant) => string;
   window: (start: Instant, end: Instant) => string;
+  /** Like `window`, but with its date on a line of its own, for large type. */
+  windowHeading: (start: Instant, end: Instant) => string;
   windowSpoken: (start: Instant, end: Instant) => string;
   /** "January 8, 2027", from `YYYY-MM-DD`. */
   date: (date: string) => string;
@@ -81,6 +83,11 @@ export function timeFormat(
     };
   }
 
+  /** A window often wraps, and must not do so before "AM". */
+  function range(start: Instant, end: Instant): string {
+    return t('common.units.range', ends(start, end, 'day')).replace(/(:\d\d) /g, '$1\u00a0');
+  }
+
   function duration(total: number, isSpoken: boolean): string {
     const hours = Math.floor(Math.round(total) / 60);
     const minutes = Math.round(total) % 60;
@@ -100,9 +107,8 @@ export function timeFormat(
     clock: (instant) => write('clock', instant),
     time: (instant) => dated(zonedClock(instant), instant, now),
     dateTime: (instant) => `${write('dayWithYear', instant)}, ${zonedClock(instant)}`,
-    // A window often wraps, and must not do so before "AM".
-    window: (start, end) =>
-      t('common.units.range', ends(start, end, 'day')).replace(/(:\d\d) /g, '$1\u00a0'),
+    window: range,
+    windowHeading: (start, end) => range(start, end).replace(/^([^:]+,) (?=\d+:)/, '$1\n'),
     windowSpoken: (start, end) => t('common.units.rangeSpoken', ends(start, end, 'daySpoken')),
     // A bare date parses as midnight UTC.
     date: (date) => write('date', date, 'UTC'),

@@ -1,6 +1,9 @@
 import { metresBetween, type Point } from '@rideshare/rules';
 
-export type Measured<Place> = { place: Place; metres: number };
+/** Nearer than this, a phone's fix is too rough to give a direction. */
+export const ARRIVED_METRES = 15;
+
+type Measured<Place> = { place: Place; metres: number };
 
 export function nearestFirst<Place extends Point>(
   places: readonly Place[],

@@ -78,7 +78,9 @@ export function ParatransitScreen(): ReactElement {
         {(data) => <ParatransitStatus rider={data} zone={zone} />}
       </QueryState>
       {zone ? <OptionList zone={zone} /> : null}
-      <Text tone="muted">{t('account.paratransit.needsNote')}</Text>
+      {rider.data?.paratransitState === 'approved' ? null : (
+        <Text tone="muted">{t('account.paratransit.needsNote')}</Text>
+      )}
       {hasId ? (
         <Button
           variant="quiet"

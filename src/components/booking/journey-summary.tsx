@@ -84,7 +84,7 @@ export function JourneySummary({ journey }: { journey: Journey }): ReactElement 
   return (
     <View className="gap-3">
       <Text variant="section" testID="pickup-window">
-        {format.window(journey.pickupWindowStart, journey.pickupWindowEnd)}
+        {format.windowHeading(journey.pickupWindowStart, journey.pickupWindowEnd)}
       </Text>
       <StopRail
         pickup={{

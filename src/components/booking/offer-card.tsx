@@ -34,7 +34,9 @@ export function OfferCard({ offer, number, count, onChoose }: OfferCardProps): R
   const journey = useJourneySentence(offer);
   const isBest = USUAL_REASONS.every((reason) => offer.reasons.includes(reason));
   const others = offer.reasons.filter((reason) => !USUAL_REASONS.includes(reason));
-  const reasons = (isBest ? (['best', ...others] as const) : offer.reasons).map((reason) =>
+  const compared = isBest ? (['best', ...others] as const) : offer.reasons;
+  // An only offer is not the fastest of anything.
+  const reasons = (count === 1 ? others : compared).map((reason) =>
     t(`booking.offers.reasons.${reason}`),
   );
   const name = [
@@ -53,11 +55,13 @@ export function OfferCard({ offer, number, count, onChoose }: OfferCardProps): R
           fill="card"
           className="gap-3 rounded-3xl border border-edge p-4"
         >
-          <View className="flex-row flex-wrap gap-2">
-            {reasons.map((reason) => (
-              <Pill key={reason} label={reason} />
-            ))}
-          </View>
+          {reasons.length > 0 ? (
+            <View className="flex-row flex-wrap gap-2">
+              {reasons.map((reason) => (
+                <Pill key={reason} label={reason} />
+              ))}
+            </View>
+          ) : null}
           <JourneySummary journey={offer} />
           <View className="flex-row flex-wrap items-center justify-between gap-3 border-t border-line pt-3">
             <View className="max-w-full">

@@ -15,7 +15,7 @@ import { useNow } from '@/hooks/use-now';
 import { useStartTrip } from '@/hooks/use-start-trip';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { useStops } from '@/hooks/use-zone';
-import { nearestFirst } from '@/lib/nearest';
+import { ARRIVED_METRES, nearestFirst } from '@/lib/nearest';
 
 const PAGE = 10;
 
@@ -42,9 +42,13 @@ function Nearest<Place extends Point>({
     .slice(0, count)
     .map(({ place, metres }) => {
       const direction = t(`common.compass.${compassBetween(from, place)}`);
+      const say = (distance: string): string =>
+        metres < ARRIVED_METRES
+          ? t('trips.nearby.here')
+          : t('trips.nearby.where', { distance, direction });
       return row(place, {
-        text: t('trips.nearby.where', { distance: format.distance(metres), direction }),
-        spoken: t('trips.nearby.where', { distance: format.distanceSpoken(metres), direction }),
+        text: say(format.distance(metres)),
+        spoken: say(format.distanceSpoken(metres)),
       });
     });
   return (

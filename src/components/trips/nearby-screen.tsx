@@ -32,11 +32,27 @@ export function NearbyScreen(): ReactElement {
   const [kind, setKind] = useState<(typeof KINDS)[number]>('stops');
   const List = kind === 'stops' ? NearbyStops : NearbyVans;
 
+  const lists = (
+    <>
+      <PillSwitch
+        role="tab"
+        label={t('trips.nearby.scope')}
+        value={kind}
+        onChange={setKind}
+        options={KINDS.map((value) => ({ value, label: t(`trips.nearby.${value}`) }))}
+      />
+      <QueryState query={zone}>
+        {({ polygon }) => <List from={point ?? middleOf(polygon)} />}
+      </QueryState>
+    </>
+  );
+
   return (
     <MapScreen
       title={t('trips.nearby.title')}
       subtitle={t(point ? 'trips.nearby.fromYou' : 'trips.nearby.fromCentre')}
       map={isMapShown ? <ScreenMap label={t('trips.nearby.map')} location={point} /> : null}
+      details={lists}
     >
       {status === 'unasked' ? (
         <Button
@@ -48,16 +64,6 @@ export function NearbyScreen(): ReactElement {
           onPress={() => void locate()}
         />
       ) : null}
-      <PillSwitch
-        role="tab"
-        label={t('trips.nearby.scope')}
-        value={kind}
-        onChange={setKind}
-        options={KINDS.map((value) => ({ value, label: t(`trips.nearby.${value}`) }))}
-      />
-      <QueryState query={zone}>
-        {({ polygon }) => <List from={point ?? middleOf(polygon)} />}
-      </QueryState>
     </MapScreen>
   );
 }

@@ -43,7 +43,7 @@ function useFigures(trip: Trip, now: number): Figure[] {
   }
   const pickupWindow = {
     caption: t('trips.status.window'),
-    text: format.window(start, end),
+    text: format.windowHeading(start, end),
     spoken: format.windowSpoken(start, end),
   };
   if (Date.parse(trip.etaPickup) - now > HOUR) return [pickupWindow];

@@ -14,12 +14,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { useFormat } from '@/hooks/use-format';
 import { useRider } from '@/hooks/use-rider';
+import { ARRIVED_METRES } from '@/lib/nearest';
 
 import { IconLine } from './icon-line';
 import { useWalker } from './use-walker';
-
-/** Nearer than this, a phone's fix is too rough to give a direction. */
-const ARRIVED_METRES = 15;
 
 type WayProps = { from: Point; to: Point; wording: 'fromYou' | 'fromOrigin' | 'toDestination' };
 

@@ -167,6 +167,7 @@ export const trips = {
     bus: 'Bus stop',
     virtual: 'Virtual stop',
     where: '{{distance}} {{direction}}',
+    here: 'Right here',
     more: 'Show more',
     rideFrom: 'Ride from this stop',
     noStops: 'This service has no stops yet',

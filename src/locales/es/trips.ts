@@ -173,6 +173,7 @@ export const trips: typeof en = {
     bus: 'Parada de autobús',
     virtual: 'Parada virtual',
     where: 'A {{distance}} al {{direction}}',
+    here: 'Aquí mismo',
     more: 'Ver más',
     rideFrom: 'Viajar desde esta parada',
     noStops: 'Este servicio aún no tiene paradas',
