@@ -96,6 +96,7 @@ test.describe(() => {
     await expect(page.getByTestId('offline-banner')).toBeVisible();
     await page.getByRole('link', { name: trip.dropoffStop.name }).click();
     await expect(button(page, 'Cancel trip')).toBeDisabled();
+    expect(await page.locator('#announcements').textContent()).not.toContain('did not load');
 
     await page.context().setOffline(false);
     await expect(button(page, 'Cancel trip')).toBeEnabled();

@@ -5,10 +5,13 @@ type ConnectionState = {
   isOffline: boolean;
   isSocketUp: boolean;
   isInForeground: boolean;
+  /** The device's own copy has not been read since the app started. */
+  isAwaitingCopy: boolean;
 };
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   isOffline: false,
   isSocketUp: false,
   isInForeground: true,
+  isAwaitingCopy: true,
 }));

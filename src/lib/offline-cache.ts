@@ -1,6 +1,7 @@
-import type { Trip } from '@rideshare/rules';
-import { hashKey, type QueryKey } from '@tanstack/react-query';
+import { SECOND, type Trip } from '@rideshare/rules';
+import { hashKey, notifyManager, type QueryKey } from '@tanstack/react-query';
 
+import { useConnectionStore } from './connection-store';
 import { readAnswers, wipeAnswers, writeAnswer } from './offline-database';
 import { queryClient } from './query-client';
 import { placesKey, riderKey, stopsKey, zoneKey } from './query-keys';
@@ -11,6 +12,9 @@ import { tripKeys } from './trip-cache';
 const KEPT_QUERIES = new Map<string, QueryKey>(
   [zoneKey, stopsKey, riderKey, placesKey, tripKeys.upcoming].map((key) => [hashKey(key), key]),
 );
+
+/** In a browser, a database whose worker fails to load never answers. */
+const LONGEST_WAIT = 3 * SECOND;
 
 // For an expired session as for a sign-out: the account may have been deleted elsewhere.
 useSessionStore.subscribe((session, before) => {
@@ -23,6 +27,11 @@ function restore(key: QueryKey, data: unknown): void {
   queryClient.setQueryData(key, data, { updatedAt: 1 });
   if (key !== tripKeys.upcoming) return;
   for (const trip of data as Trip[]) restore(tripKeys.one(trip.id), trip);
+}
+
+/** In turn with the queries, whose screens would otherwise show their failure for a moment. */
+function endWait(): void {
+  notifyManager.schedule(() => useConnectionStore.setState({ isAwaitingCopy: false }));
 }
 
 /** Loads the rider's saved copy, and keeps it current. Answers the way to stop. */
@@ -42,6 +51,7 @@ export function startOfflineCache(riderId: string): () => void {
     void writeAnswer(riderId, query, data);
   };
 
+  const giveUp = setTimeout(endWait, LONGEST_WAIT);
   void readAnswers(riderId).then((answers) => {
     for (const { query, json } of answers) {
       const key = KEPT_QUERIES.get(query);
@@ -50,10 +60,15 @@ export function startOfflineCache(riderId: string): () => void {
       saved.set(query, data);
       restore(key, data);
     }
+    endWait();
   });
   for (const query of KEPT_QUERIES.keys()) save(query);
 
-  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (type === 'updated') save(query.queryHash);
   });
+  return () => {
+    clearTimeout(giveUp);
+    unsubscribe();
+  };
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsAwaitingCopy } from '@/hooks/use-connection';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -57,6 +58,7 @@ export type ErrorStateProps = { error: unknown; onRetry: () => unknown };
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  if (useIsAwaitingCopy()) return <LoadingState />;
   return (
     <Banner
       kind="danger"
