@@ -32,7 +32,9 @@ function field({ language, problem }: SignInView, id: 'email' | 'code', attribut
 function helpLine({ service }: Context, language: Language): Html | null {
   const phone = service.zone.supportPhone;
   if (!phone) return null;
-  return html`<a href="tel:${phone}">${SIGN_IN_TEXT[language].help} ${displayPhone(phone)}</a>`;
+  return html`<a href="tel:${phone}"
+    >${SIGN_IN_TEXT[language].help} <span>${displayPhone(phone)}</span></a
+  >`;
 }
 
 export function emailPage(context: Context, view: SignInView): Page {

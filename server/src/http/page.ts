@@ -22,6 +22,7 @@ h1 { font-size: 1.875rem; line-height: 1.2; font-weight: 800; }
 h2 { font-size: 1.125rem; margin-top: 16px; }
 p { color: var(--quiet); }
 a { color: var(--action); font-weight: 700; display: inline-block; padding: 12px 0; }
+a span { display: inline-block; text-decoration: inherit; }
 label, legend { font-weight: 700; }
 fieldset { border: 0; margin: 0; padding: 0; }
 input, button { font: inherit; color: inherit; }
