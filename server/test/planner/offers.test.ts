@@ -123,15 +123,23 @@ describe('a scheduled ride', () => {
       const party = rideFor('full', corner(2, 2), corner(2, 3), from, terms);
       return fleetOf([runAt(1, corner(2, 0), { visits: oneByOne(party) })]);
     };
-    const choicesAt = (minutes, fleet) =>
-      quote(fleet, { requestedTime: inMinutes(minutes), destination: corner(2, 4) }).map(
-        ({ ride, reasons }) => [(ride.windowStart - NOW) / MINUTE, ...reasons],
-      );
+    const choicesAt = (minutes, fleet, acceptsEarlier = true) =>
+      quote(fleet, {
+        requestedTime: inMinutes(minutes),
+        destination: corner(2, 4),
+        acceptsEarlier,
+      }).map(({ ride, reasons }) => [(ride.windowStart - NOW) / MINUTE, ...reasons]);
 
     test('is offered the nearest windows after and before it', () => {
       expect(choicesAt(120, fullFrom(120, 16))).toEqual([
         [129, 'later_window'],
         [115, 'earlier_window'],
+      ]);
+    });
+
+    test('is offered no earlier window unless the request accepts one', () => {
+      expect(choicesAt(120, fullFrom(120, 16), false)).toEqual([
+        [129, 'soonest', 'least_walking', 'earliest_arrival'],
       ]);
     });
 

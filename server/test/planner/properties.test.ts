@@ -28,6 +28,7 @@ const anyAsk = fc
     enhancedOptions: fc.subarray(['companion', 'extra_boarding_time', 'door_side_pickup']),
     passengers: fc.integer({ min: 1, max: 4 }),
     requestedTime: fc.option(fc.integer({ min: 15, max: 90 }).map(inMinutes), { freq: 2 }),
+    acceptsEarlier: fc.constant(true),
   })
   .map(({ seed, ...ask }) => askFor({ ...ask, ...randomEnds(seededRandom(seed), service) }));
 const manyAsks = fc.array(anyAsk, { minLength: 10, maxLength: 25 });

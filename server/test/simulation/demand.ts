@@ -43,6 +43,7 @@ export function randomRequests(random, service, opening, count) {
       ...randomEnds(random, service),
       ...randomParty(random, service.zone),
       requestedTime: isScheduled ? time - (time % (5 * MINUTE)) : null,
+      acceptsEarlier: true,
       askedAt: isScheduled ? time - random.between(1.1 * HOUR, 14 * HOUR) : time,
       // Most riders choose at once, and some take all the time that an offer lasts.
       thinksFor: random.chance(0.1) ? 90 * SECOND : random.between(5 * SECOND, 30 * SECOND),

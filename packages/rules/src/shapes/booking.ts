@@ -33,6 +33,10 @@ const tripRequestFields = z.object({
     .default([]),
   mode: tripModeShape,
   requestedTime: instantShape.nullish(),
+  acceptsEarlier: z
+    .boolean()
+    .optional()
+    .describe('If the scheduled time is taken, a window before it may be offered too'),
 });
 
 export const tripRequestInputShape = tripRequestFields.refine(

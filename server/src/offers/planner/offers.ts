@@ -44,7 +44,10 @@ function offersAround(quote: Quote, time: number): PlannedOffer[] {
   if (offers.some(({ ride }) => ride.windowStart < time + NOT_AS_ASKED)) return offers;
   const earlier = offerBefore(quote, time);
   if (!earlier) return offers;
-  const later = offers.slice(0, 1).map((offer) => labelled(offer, 'later_window'));
+  const later = offers
+    .filter(({ reasons }, index) => index === 0 || reasons.includes('least_walking'))
+    .slice(0, 2)
+    .map((offer) => labelled(offer, 'later_window'));
   return [...later, labelled(earlier, 'earlier_window')];
 }
 
@@ -71,6 +74,8 @@ export function planOffers(fleet: Fleet, service: Service, ask: Ask): PlannedOff
     .filter(({ isReporting }) => isReporting || ask.requestedTime !== null);
   const quote = { fleet, service, ask, stops, timelines, isOpen: openingHoursOf(service) };
   const offers =
-    ask.requestedTime === null ? offersFor(quote) : offersAround(quote, ask.requestedTime);
+    ask.requestedTime !== null && ask.acceptsEarlier
+      ? offersAround(quote, ask.requestedTime)
+      : offersFor(quote);
   return offers.length > 0 ? offers : { code: 'no_vehicle' };
 }

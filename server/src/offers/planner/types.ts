@@ -59,6 +59,8 @@ export type Ask = {
   destination: Point;
   /** Null for a ride now. */
   requestedTime: number | null;
+  /** A window before the requested time may be offered. */
+  acceptsEarlier?: boolean;
   needs: readonly AccessibilityNeed[];
   arrangements: Arrangements;
 };
