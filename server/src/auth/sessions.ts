@@ -4,7 +4,8 @@ import { DAY } from '@rideshare/rules';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
-import { preparedOnce } from '../db/prepared';
+import type { Database } from '../db/database';
+import { oncePer } from '../once-per';
 import { type RiderRow, riders } from '../riders/tables';
 import { sessions } from './tables';
 
@@ -43,7 +44,8 @@ export async function signOut({ db, live }: Context, sessionId: string): Promise
   live.endSessions([sessionId]);
 }
 
-const sessionById = preparedOnce((db) =>
+/** Built once: Drizzle takes longer to build a small query than PostgreSQL takes to answer it. */
+const sessionById = oncePer((db: Database) =>
   db
     .select({ id: sessions.id, expiresAt: sessions.expiresAt, rider: riders })
     .from(sessions)

@@ -4,7 +4,6 @@ import { gte, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { preparedOnce } from '../db/prepared';
 import type { Fleet, Visit } from '../offers/planner/types';
 import { oncePer } from '../once-per';
 import type { Service } from '../service/service';
@@ -25,7 +24,7 @@ const lastRead = new WeakMap<Context, Snapshot>();
 const newest = sql.placeholder('newest');
 
 // The newest known run comes back too, without its visits, so that there is a row for the sum.
-const runsSince = preparedOnce((db) =>
+const runsSince = oncePer((db: Database) =>
   db
     .select({
       vehicleId: runs.vehicleId,

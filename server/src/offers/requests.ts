@@ -19,9 +19,9 @@ import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { preparedOnce } from '../db/prepared';
 import { readFleet } from '../fleet/read-fleet';
 import { ApiError, refuseIf } from '../http/api-error';
+import { oncePer } from '../once-per';
 import type { RiderRow } from '../riders/tables';
 import { planOffers } from './planner';
 import type { PlannedOffer } from './planner/types';
@@ -38,7 +38,7 @@ const unread = new LRUCache<string, RequestRow>({ max: 1000, ttl: OFFER_LIFETIME
 
 const { placeholder } = sql;
 
-const insertRequest = preparedOnce((db) =>
+const insertRequest = oncePer((db: Database) =>
   db
     .insert(requests)
     .values({
@@ -52,7 +52,7 @@ const insertRequest = preparedOnce((db) =>
     .prepare('insert_request'),
 );
 
-const requestById = preparedOnce((db) =>
+const requestById = oncePer((db: Database) =>
   db
     .select()
     .from(requests)
@@ -100,6 +100,7 @@ export async function createRequest(
   const planned = planOffers(await readFleet(db, context), service, {
     ...endsOf(input),
     requestedTime: requestedInstant(input),
+    acceptsEarlier: input.acceptsEarlier,
     needs,
     arrangements: arrangementsFor(needs, input),
   });
