@@ -1,5 +1,5 @@
 import { HOUR } from '@rideshare/rules';
-import { eq, gte, isNotNull, or } from 'drizzle-orm';
+import { eq, gte, isNotNull, or, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
 import type { Context } from '../context';
@@ -58,7 +58,9 @@ async function compare(context: Context, payment: PaymentRow): Promise<Differenc
     const ours = { amountCents, state: hold.state };
     return kind ? [{ kind, holdId: hold.id, tripId, ours, theirs }] : [];
   });
-  const hasFailed = payment.state === 'capture_failed';
+  // A refused capture may have been taken, even if the trip has since turned out to be free.
+  const hasFailed =
+    payment.state === 'capture_failed' || payment.holds.some(({ state }) => state === 'refused');
   if (hasFailed || payment.failures >= WORRYING_FAILURES) {
     differences.push({
       kind: hasFailed ? 'capture_failed' : 'stuck',
@@ -86,6 +88,7 @@ export async function reconcile(context: Context, since: number): Promise<Reconc
         isNotNull(payments.dueAt),
         eq(payments.goal, 'hold'),
         eq(payments.state, 'capture_failed'),
+        sql`${payments.holds} @> '[{"state": "refused"}]'`,
       ),
     )
     .orderBy(payments.updatedAt);

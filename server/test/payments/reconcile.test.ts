@@ -5,6 +5,7 @@ import { expect, test, vi } from 'vitest';
 
 import { addPaymentsCommand } from '../../src/cli/payments';
 import { sandboxHolds } from '../../src/payments/sandbox/tables';
+import { payments } from '../../src/payments/tables';
 import { START } from '../support/harness';
 import { bookRide, drive, runUntil } from '../support/rides';
 import { declineHolds, finishRide, intercept, LATER, start, timeOut } from './support';
@@ -87,6 +88,19 @@ test('lists a fare that was never collected, however long ago', async () => {
   const { server, trip } = await booked({ at: START + 7 * DAY });
   declineHolds(server);
   await finishRide(server, trip);
+  server.clock.time += 400 * DAY;
+  expect(await kindsOn(server, '--days', '1')).toEqual({ kinds: ['capture_failed'], code: 0 });
+});
+
+test('still lists a refused capture once the fare is no longer owed', async () => {
+  const { server, trip } = await booked();
+  const refuse = async (_call, id) => ({
+    ...(await server.sandbox.processor.void(id)),
+    state: 'declined',
+  });
+  intercept(server, { capture: refuse });
+  await finishRide(server, trip);
+  await server.context.db.update(payments).set({ goal: 'void', state: 'voided' });
   server.clock.time += 400 * DAY;
   expect(await kindsOn(server, '--days', '1')).toEqual({ kinds: ['capture_failed'], code: 0 });
 });
