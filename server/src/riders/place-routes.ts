@@ -32,20 +32,26 @@ export const placeRoutes: Routes = (app, { db }) => {
     '/places',
     {
       schema: {
-        summary: `Save a place, up to ${MOST_PLACES}`,
+        summary: `Save a place, up to ${MOST_PLACES}. Saving the same one again adds nothing`,
         body: placeInputShape,
         response: { 201: savedPlaceShape },
       },
     },
     async ({ session, body }, reply) => {
       const place = { ...body, id: randomUUID(), riderId: session.rider.id };
-      await transact(db, async (tx) => {
+      const saved = await transact(db, async (tx) => {
         await lockRider(tx, place.riderId);
-        const count = await tx.$count(places, eq(places.riderId, place.riderId));
-        if (count >= MOST_PLACES) throw new ApiError({ code: 'place_limit' });
+        const known = await tx.select().from(places).where(eq(places.riderId, place.riderId));
+        // A rider whose answer was lost saves the same place again.
+        const same = known.find(
+          ({ label, lat, lon }) => label === body.label && lat === body.lat && lon === body.lon,
+        );
+        if (same) return same;
+        if (known.length >= MOST_PLACES) throw new ApiError({ code: 'place_limit' });
         await tx.insert(places).values(place);
+        return place;
       });
-      return reply.code(201).send(place);
+      return reply.code(201).send(saved);
     },
   );
 

@@ -79,6 +79,7 @@ test('places are added, renamed and deleted, within their limits', async () => {
   const rider = await (await serverFor()).addRider();
   const add = (label) => rider.post('/places', { label, ...corner(1, 1) });
   const { body: place } = await add("Mom's; <i>");
+  expect((await add("Mom's; <i>")).body).toEqual(place);
   expect((await add('x'.repeat(31))).status).toBe(400);
   await rider.patch(`/places/${place.id}`, { label: 'x'.repeat(30) });
   expect((await rider.get('/places')).body).toEqual([{ ...place, label: 'x'.repeat(30) }]);
