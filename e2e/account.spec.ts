@@ -79,6 +79,12 @@ test('a place is found, named and saved by keyboard, as plain text', async ({
   await page.keyboard.press('Enter');
   await expect(button(page, 'Rename <b>{{stop}}</b> $t(a)')).toBeVisible();
   await expect(shown(page, 'Near Public Library')).toBeVisible();
+
+  // The button that the sheet would give the focus back to goes with the place.
+  await button(page, 'Delete <b>{{stop}}</b> $t(a)').press('Enter');
+  await button(page, 'Delete place').press('Enter');
+  await expect(shown(page, 'No saved places yet')).toBeVisible();
+  await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
 });
 
 test('Acceptance check 12: deleting the account is blocked, with the reason, until the trip has ended', async ({

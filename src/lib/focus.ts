@@ -7,3 +7,8 @@ export function moveFocus(
 ): void {
   if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
 }
+
+/** A phone's screen reader moves on by itself when the control under it goes. */
+export function onFocusLost(_recover: () => void): () => void {
+  return () => undefined;
+}

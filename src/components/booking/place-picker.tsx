@@ -2,7 +2,7 @@ import { MAX_QUERY_LENGTH, type Point, type TripEnd } from '@rideshare/rules';
 import { useNavigation } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
@@ -39,8 +39,19 @@ export function PlacePicker({ end, otherEnd = null, onPick }: PlacePickerProps):
   const [typed, setTyped] = useState('');
   const [isMapOpen, setIsMapOpen] = useState(false);
   const [isLost, setIsLost] = useState(false);
+  const [submitted, setSubmitted] = useState<{ query: string } | null>(null);
   const firstResult = useRef<View>(null);
   const query = useDeferredValue(typed.trim());
+
+  // Not on the key itself, since the results may still be those of fewer letters.
+  useEffect(() => {
+    if (submitted?.query === query) moveFocus(firstResult.current);
+  }, [submitted, query]);
+
+  const type = (text: string): void => {
+    setSubmitted(null);
+    setTyped(text);
+  };
 
   const pickHere = async (): Promise<void> => {
     setIsLost(false);
@@ -63,12 +74,12 @@ export function PlacePicker({ end, otherEnd = null, onPick }: PlacePickerProps):
         label={t('booking.place.search')}
         placeholder={t('booking.place.searchExample')}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={type}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        onSubmitEditing={() => moveFocus(firstResult.current)}
+        onSubmitEditing={() => setSubmitted({ query: typed.trim() })}
         clearButtonMode="while-editing"
       />
       {query ? null : (

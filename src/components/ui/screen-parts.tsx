@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import { moveFocus } from '@/lib/focus';
+import { moveFocus, onFocusLost } from '@/lib/focus';
 import { setPageTitle } from '@/lib/page';
 
 import { Column } from './column';
@@ -60,7 +60,7 @@ type Arrival = {
 
 export type ArrivalHeadingProps = HeadingProps & Arrival;
 
-/** The screen's h1, which takes the focus each time the rider arrives. */
+/** The screen's h1, which takes the focus each time the rider arrives, or a control drops it. */
 export function ArrivalHeading({
   takesFocus = true,
   keepsScroll = false,
@@ -77,6 +77,10 @@ export function ArrivalHeading({
     );
     return () => clearTimeout(timer);
   }, [isFocused, takesFocus, keepsScroll]);
+
+  useEffect(() => {
+    if (isFocused) return onFocusLost(() => moveFocus(heading.current, { preventScroll: true }));
+  }, [isFocused]);
 
   return <Heading ref={heading} level={1} {...rest} />;
 }
