@@ -40,4 +40,10 @@ test('a large zone starts as an outline, and a trip is judged by its exact edge'
   await booking.button('Ride to On the edge').click();
   await booking.pickStop((await rider.ends()).from);
   await expect(booking.submit).toBeEnabled();
+  expect(fetched).toContain('zone');
+
+  // Without the exact edge, the question is left to the server.
+  await page.route('**/zone', (route) => route.abort());
+  await page.reload();
+  await expect(booking.submit).toBeEnabled();
 });

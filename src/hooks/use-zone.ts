@@ -25,7 +25,7 @@ export function useZone(): UseQueryResult<ServiceZone> {
 
 /**
  * The zone for telling a rider that a place is outside it: undefined until its exact edge has
- * loaded. If that fails the outline has to do, and the server still decides.
+ * loaded. If that fails it keeps `isOutline`, and only the server may refuse a place.
  */
 export function useExactZone(): ServiceZone | undefined {
   const zone = useZone().data;
@@ -36,7 +36,8 @@ export function useExactZone(): ServiceZone | undefined {
     enabled: zone?.isOutline === true,
   });
   if (!zone?.isOutline) return zone;
-  return isFetched ? { ...zone, polygon: polygon ?? zone.polygon } : undefined;
+  if (polygon) return { ...zone, polygon, isOutline: undefined };
+  return isFetched ? zone : undefined;
 }
 
 export function useStops(): UseQueryResult<Stop[]> {

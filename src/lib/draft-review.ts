@@ -39,7 +39,8 @@ export type DraftContext = {
 
 function checkEnds({ origin, destination }: Draft, zone: ServiceZone): DraftProblem | null {
   const refusal = checkTripEnds(zone.polygon, origin, destination);
-  if (refusal) return refusal;
+  const isGuess = zone.isOutline && refusal?.code === 'outside_zone';
+  if (refusal && !isGuess) return refusal;
   if (!destination) return { code: 'no_destination' };
   return origin ? null : { code: 'no_origin' };
 }
@@ -88,6 +89,7 @@ export function reviewDraft(draft: Draft, context: DraftContext): DraftReview {
     destLabel: labelOf(destination),
     mode,
     requestedTime: pickup.instant === null ? null : toIso(pickup.instant),
+    acceptsEarlier: true,
   };
   return { party, problems, request };
 }

@@ -18,7 +18,7 @@ function RideToPin({ pin, onPress }: RideToPinProps): ReactElement {
   const { t } = useTranslation();
   const zone = useExactZone();
   const { nameOf } = useEndNames();
-  const isOutside = zone !== undefined && !isInsideZone(pin, zone.polygon);
+  const isOutside = zone !== undefined && !zone.isOutline && !isInsideZone(pin, zone.polygon);
   return (
     <Button
       size="small"
