@@ -48,7 +48,7 @@ export function ParatransitStatus({ rider, zone }: ParatransitStatusProps): Reac
 
   return (
     <View className="gap-3">
-      <Card fill={LOOKS[state].fill}>
+      <Card fill={endsSoon ? 'warning' : LOOKS[state].fill}>
         <View className="flex-row items-center gap-3">
           <Icon icon={LOOKS[state].icon} size={28} />
           <Heading>{t(`account.paratransit.states.${state}`)}</Heading>

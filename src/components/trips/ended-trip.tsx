@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { CallOperator } from '@/components/ui/call-operator';
 import { Screen } from '@/components/ui/screen';
 import { useFormat } from '@/hooks/use-format';
 
@@ -33,6 +34,7 @@ export function EndedTrip({ trip }: { trip: Trip }): ReactElement {
       }
     >
       <TripOutcome trip={trip} />
+      {trip.state === 'no_show' ? <CallOperator size="small" /> : null}
       <StopRail
         pickup={{ name: format.stopName(trip.pickupStop) }}
         dropoff={{

@@ -24,7 +24,7 @@ export const account = {
     profileDetail: 'Name, phone and needs',
     app: 'App',
     displayDetail: 'Language, colors and text size',
-    terms: 'Terms and privacy',
+    terms: 'Terms of use',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutMessage: 'This removes your details from this device. Booked rides stay booked.',

@@ -42,7 +42,7 @@ export const trips = {
     alerts: 'Turn on alerts',
   },
   van: {
-    unassigned: 'Your van shows here when it sets off.',
+    unassigned: 'Your van shows here once it is on the way.',
     seats_one: '{{count}} seat',
     seats_other: '{{count}} seats',
     away: '{{distance}} from your stop',
@@ -82,7 +82,7 @@ export const trips = {
     no_vehicle: 'No van could reach you, so we canceled this trip. We are sorry.',
     dispatch: 'The operator canceled this trip.',
     dispatchBecause: 'The operator canceled this trip: {{reason}}',
-    dispute: 'If that is wrong, see Help for whom to call.',
+    dispute: 'If that is wrong, call us.',
   },
   yourCard: 'your card',
   payment: {
@@ -126,7 +126,7 @@ export const trips = {
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',
     meanings: { awful: 'Very bad', bad: 'Bad', okay: 'Okay', good: 'Good', great: 'Great' },
-    choose: 'Choose a star',
+    choose: 'From 1 to 5 stars',
     chooseFirst: 'Choose 1 to 5 stars first.',
     comment: 'Comment (optional)',
     count: '{{used}} of {{max}} characters',

@@ -26,7 +26,7 @@ export const account: typeof en = {
     profileDetail: 'Nombre, teléfono y necesidades',
     app: 'Aplicación',
     displayDetail: 'Idioma, colores y tamaño del texto',
-    terms: 'Términos y privacidad',
+    terms: 'Términos de uso',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',
     signOutMessage: 'Sus datos se borran de este dispositivo. Sus viajes siguen reservados.',

@@ -10,7 +10,7 @@ export const common: typeof en = {
   loading: 'Cargando',
   help: 'Ayuda',
   tab: 'pestaña',
-  sample: 'Servicio de muestra',
+  sample: 'Servicio de ejemplo',
   step: 'Paso {{current}} de {{total}}',
   call: 'Llamar al {{phone}}',
   offline: 'Sin conexión',

@@ -3,7 +3,7 @@ import type { shell as en } from '../en/shell';
 export const shell: typeof en = {
   languageName: 'Español',
   wentOffline: 'No tiene conexión. No se puede reservar, cancelar ni cambiar tarjetas.',
-  sampleNote: 'Este es un servicio de muestra. Sus calles, camionetas y teléfono son ficticios.',
+  sampleNote: 'Este es un servicio de ejemplo. Sus calles, camionetas y teléfono son ficticios.',
   tabs: { label: 'Principal', home: 'Inicio', trips: 'Mis viajes', settings: 'Ajustes' },
   welcome: {
     headline: 'Transporte público que',
@@ -75,11 +75,11 @@ export const shell: typeof en = {
   notFound: {
     title: 'Página no encontrada',
     message: 'El enlace puede ser antiguo o estar mal escrito.',
-    action: 'Volver a la app',
+    action: 'Volver a la aplicación',
   },
   crash: {
     title: 'Algo salió mal',
-    message: 'La app tuvo un problema. Sus viajes reservados están a salvo.',
+    message: 'La aplicación tuvo un problema. Sus viajes reservados están a salvo.',
     call: 'Si necesita ayuda, llame al {{phone}}.',
     restart: 'Volver al inicio',
   },

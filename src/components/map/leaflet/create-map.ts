@@ -24,6 +24,8 @@ export function createMap(container: HTMLElement, { isEmbedded, isStill }: Behav
   });
   // The outline and the walks would be read as an image with no name.
   map.getPane('overlayPane')?.setAttribute('aria-hidden', 'true');
+  // Leaflet 1.9 would otherwise finish a zoom, and throw, after the map has been removed.
+  map.on('unload', () => Object.assign(map, { _animatingZoom: false }));
   map.on('zoomstart viewprereset', () => container.classList.remove('map-settled'));
   map.on('zoomend', () => container.classList.toggle('map-far', map.getZoom() < FAR_ZOOM));
   map.on('moveend', () =>
