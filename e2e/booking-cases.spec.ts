@@ -84,8 +84,6 @@ test('Field case: a lost answer to a booking ends in one trip and one hold, acro
   booking,
   page,
 }) => {
-  // Or the van would set off, and its notice would name the stop that is picked below.
-  await backend.fleet({ paused: true });
   const { rider, ends } = await booking.openRequest();
   await booking.findRides();
   await booking.chooseFirstOffer();

@@ -27,7 +27,8 @@ export function bookingPages({ page, app, backend }) {
     /** On the place picker. */
     async pickStop(stop) {
       await page.getByRole('searchbox').fill(stop.name);
-      await pages.press(button(stop.name).first());
+      // The comma tells a result from a notice whose sentence ends in the same stop.
+      await pages.press(button(`${stop.name},`).first());
     },
 
     /** From Home, with location not shared, to a filled Trip request. */
