@@ -8,7 +8,13 @@ import { createLogger } from '../http/logger';
 import { openHub } from '../live/hub';
 import { createSandbox } from '../payments/sandbox/sandbox';
 import { CommandError } from './command-error';
-import { connectPostgres, demoFolder, openFolder, readPurpose } from './databases';
+import {
+  connectUsedPostgres,
+  demoFolder,
+  openFolder,
+  readPurpose,
+  UNUSED_DATABASE,
+} from './databases';
 import { NO_SERVICE_FILE, processorFrom, readEnvironment, toSettings } from './environment';
 import { openService } from './open-service';
 
@@ -28,15 +34,14 @@ export function contextOpener(program: Command): WithContext {
       console.error(`DATABASE_URL is not set, so this is the demo's data, in ${folder}.`);
     }
 
-    const opening = DATABASE_URL ? connectPostgres(DATABASE_URL, log) : openFolder(folder);
+    const opening = DATABASE_URL ? connectUsedPostgres(DATABASE_URL, log) : openFolder(folder);
     const { db, pool, close } = await opening;
     const clock = { now: Date.now };
     const live = await openHub(clock, log, pool);
     try {
       const purpose = await readPurpose(db);
       // An empty list from the wrong database would pass for good news.
-      if (!purpose)
-        throw new CommandError('No server has run on that database. Check DATABASE_URL.');
+      if (!purpose) throw new CommandError(UNUSED_DATABASE);
       const isSandbox = purpose === 'sandbox';
       if (!isSandbox && !file) throw new CommandError(NO_SERVICE_FILE);
       await work({

@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 
 import { DAY, HOUR, MINUTE } from '@rideshare/rules';
+import pg from 'pg';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { ROOT } from '../../../scripts/lib/shell.mjs';
@@ -88,10 +89,14 @@ test('says at its start that the mail server cannot be used', async () => {
   await server.stop();
 });
 
-test('the desk refuses a database that no server has run on', async () => {
+test('the desk refuses a database that no server has run on, and leaves it as it was', async () => {
   const DATABASE_URL = services.postgres.url.replace(/postgres$/, 'template1');
   const { code, stderr } = await run(['paratransit', 'list'], { ...env(), DATABASE_URL });
   expect([code, stderr]).toEqual([1, expect.stringContaining('Check DATABASE_URL')]);
+  const pool = new pg.Pool({ connectionString: DATABASE_URL });
+  const { rows } = await pool.query('select relname from pg_stat_user_tables');
+  await pool.end();
+  expect(rows).toEqual([]);
 });
 
 test('a trip booked on one process is followed live on the other', async () => {
