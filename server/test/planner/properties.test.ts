@@ -1,6 +1,6 @@
 import { metresBetween, MINUTE, walkMinutesFor } from '@rideshare/rules';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import {
   moveRide,
@@ -12,6 +12,7 @@ import {
   withoutRide,
   withRuns,
 } from '../../src/offers/planner';
+import * as shortlisting from '../../src/offers/planner/shortlist';
 import { randomEnds } from '../simulation/demand';
 import { seededRandom } from '../simulation/random';
 import { driveMs } from '../simulation/roads';
@@ -129,6 +130,22 @@ test('offers are sound, truly labelled, and none is worse than another in every 
     fc.property(manyAsks, (asks) => void bookAll(asks, check)),
     SEEDED,
   );
+});
+
+test('passing over stops that could not pay off changes no offer', () => {
+  const offersFor = (asks) => {
+    const all = [];
+    bookAll(asks, (offers) => all.push(offers));
+    return all;
+  };
+  const samples = fc.sample(manyAsks, { ...SEEDED, numRuns: 20 });
+  const worthSearching = vi.spyOn(shortlisting, 'couldBeShortlisted');
+  const pruned = samples.map(offersFor);
+  expect(worthSearching).toHaveReturnedWith(false);
+  worthSearching.mockReturnValue(true);
+  const exhaustive = samples.map(offersFor);
+  worthSearching.mockRestore();
+  expect(pruned).toEqual(exhaustive);
 });
 
 test('every promise holds in traffic from 20% faster to 20% slower, whoever cancels', () => {
