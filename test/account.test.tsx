@@ -1,6 +1,6 @@
 import { getApps } from '@react-native-firebase/app';
 import { recordError } from '@react-native-firebase/crashlytics';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { reportError, startCrashReports } from '@/lib/crashes';
 
@@ -113,6 +113,9 @@ test('places are saved from a search or the current location, renamed and delete
   await press('Add a place');
   await type(/^Search/, 'public library');
   await press(/^Public Library/);
+  const heardBefore = device.announcements.length;
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  expect(device.announcements.slice(heardBefore)).toEqual([]);
   await type('Name', 'x'.repeat(31));
   await press('Save');
   await screen.findByText(/This is too long/);

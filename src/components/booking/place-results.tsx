@@ -1,7 +1,7 @@
 import type { Point, Stop, TripEnd } from '@rideshare/rules';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
-import { type ReactElement, type Ref, useEffect } from 'react';
+import { type ReactElement, type Ref, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
@@ -39,13 +39,20 @@ export function PlaceResults({
   const search = searchAmong(stops, usePlaces().data);
   const matches = search(query, { near, limit: MAX_RESULTS });
   const count = matches.length;
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
     if (!query) return;
     const words = count > 0 ? t('booking.place.results', { count }) : t('booking.place.noResults');
-    const timer = setTimeout(announce, TYPING_PAUSE, words);
-    return () => clearTimeout(timer);
+    pause.current = setTimeout(announce, TYPING_PAUSE, words);
+    return () => clearTimeout(pause.current);
   }, [query, count, t]);
+
+  const pick = (end: TripEnd): void => {
+    // The list may stay behind whatever opens next, where its count would mean nothing.
+    clearTimeout(pause.current);
+    onPick(end);
+  };
 
   if (!query) return null;
   if (count === 0) {
@@ -67,7 +74,7 @@ export function PlaceResults({
             icon={Star}
             label={place.label}
             detail={t('booking.place.savedOne')}
-            onPress={() => onPick({ lat: place.lat, lon: place.lon, label: place.label })}
+            onPress={() => pick({ lat: place.lat, lon: place.lon, label: place.label })}
           />
         ) : (
           <StopRow
@@ -76,7 +83,7 @@ export function PlaceResults({
             stop={place}
             alias={alias}
             from={near}
-            onPress={() => onPick({ ...endAtStop(place), ...(alias && { label: alias }) })}
+            onPress={() => pick({ ...endAtStop(place), ...(alias && { label: alias }) })}
           />
         ),
       )}
