@@ -10,7 +10,7 @@ import { CallOperator } from '@/components/ui/call-operator';
 import { Screen } from '@/components/ui/screen';
 import { useFormat } from '@/hooks/use-format';
 
-import { canRate } from './phase';
+import { canRate, timeOfRide } from './phase';
 import { RepeatButtons } from './repeat-buttons';
 import { StopRail } from './stop-rail';
 import { TripOutcome } from './trip-outcome';
@@ -22,6 +22,7 @@ export function EndedTrip({ trip }: { trip: Trip }): ReactElement {
   return (
     <Screen
       title={t(`trips.heading.${trip.state}`)}
+      subtitle={format.dateTime(timeOfRide(trip))}
       footer={
         canRate(trip) ? (
           <Button

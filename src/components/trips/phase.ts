@@ -10,3 +10,8 @@ export function phaseOf(trip: Trip): Phase {
 export function canRate(trip: Trip): boolean {
   return trip.state === 'completed' && trip.rating === null;
 }
+
+/** When an ended trip took place, or would have. */
+export function timeOfRide(trip: Trip): string {
+  return trip.boardedAt ?? trip.pickupWindowStart;
+}

@@ -13,7 +13,7 @@ import type { Fill } from '@/constants/theme';
 import { useFareWords } from '@/hooks/use-fare-words';
 import { useFormat } from '@/hooks/use-format';
 
-import { type Phase, phaseOf } from './phase';
+import { type Phase, phaseOf, timeOfRide } from './phase';
 import { StopRail } from './stop-rail';
 
 const FILLS: Record<Phase, Fill> = {
@@ -47,7 +47,7 @@ export function TripCard({ trip, ref }: { trip: Trip; ref?: Ref<View> }): ReactE
   const isUpcoming = isActive(trip.state);
   const pickup = format.stopName(trip.pickupStop);
   const dropoff = format.stopName(trip.dropoffStop);
-  const endedWhen = isUpcoming ? null : format.dateTime(trip.boardedAt ?? start);
+  const endedWhen = isUpcoming ? null : format.dateTime(timeOfRide(trip));
   // A price that was never taken would read as a charge.
   const unpaid = NOT_TAKEN.includes(trip.paymentState)
     ? t(`trips.paid.${trip.paymentState}`)
