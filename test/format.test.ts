@@ -63,6 +63,17 @@ test.each([
   expect(format.date('2027-01-01')).toBe('January 1, 2027');
 });
 
+test('a window in Spanish has the articles that its hours take', () => {
+  moveDeviceTo('America/Chicago');
+  const { windowSpoken } = formatWith({ language: 'es' });
+  expect(windowSpoken('2027-01-08T18:55:00Z', '2027-01-08T19:05:00Z')).toBe(
+    'entre las 12:55 p.m. y la 1:05 p.m.',
+  );
+  expect(windowSpoken('2027-01-11T13:41:00Z', '2027-01-11T13:51:00Z')).toBe(
+    'entre el lunes, 11 de enero, a las 7:41 a.m. y las 7:51 a.m.',
+  );
+});
+
 test('Field case: an ETA of 11 and a walk of 120 are spoken with their units in full', () => {
   const format = formatWith();
   expect([format.minutes(11), format.minutesSpoken(11)]).toEqual(['11 min', '11 minutes']);

@@ -72,20 +72,26 @@ export function timeFormat(
     return write(isSameClock ? 'clock' : 'zonedClock', instant);
   }
 
-  function dated(clock: string, instant: Instant, known: Instant, style: Style = 'day'): string {
-    return dateOf(instant) === dateOf(known) ? clock : `${write(style, instant)}, ${clock}`;
+  function dated(clock: string, instant: Instant, known: Instant): string {
+    return dateOf(instant) === dateOf(known) ? clock : `${write('day', instant)}, ${clock}`;
   }
 
-  function ends(start: Instant, end: Instant, style: Style): { start: string; end: string } {
+  function datedSpoken(bareClock: string, instant: Instant, known: Instant): string {
+    const clock = t('common.units.clockSpoken', { clock: bareClock, count: parseInt(bareClock) });
+    if (dateOf(instant) === dateOf(known)) return clock;
+    return t('common.units.datedSpoken', { day: write('daySpoken', instant), clock });
+  }
+
+  function ends(start: Instant, end: Instant, word: typeof dated): { start: string; end: string } {
     return {
-      start: dated(write('clock', start), start, now, style),
-      end: dated(zonedClock(end), end, start, style),
+      start: word(write('clock', start), start, now),
+      end: word(zonedClock(end), end, start),
     };
   }
 
   /** A window often wraps, and must not do so before "AM". */
   function range(start: Instant, end: Instant): string {
-    return t('common.units.range', ends(start, end, 'day')).replace(/(:\d\d) /g, '$1\u00a0');
+    return t('common.units.range', ends(start, end, dated)).replace(/(:\d\d) /g, '$1\u00a0');
   }
 
   function duration(total: number, isSpoken: boolean): string {
@@ -109,7 +115,7 @@ export function timeFormat(
     dateTime: (instant) => `${write('dayWithYear', instant)}, ${zonedClock(instant)}`,
     window: range,
     windowHeading: (start, end) => range(start, end).replace(/^([^:]+,) (?=\d+:)/, '$1\n'),
-    windowSpoken: (start, end) => t('common.units.rangeSpoken', ends(start, end, 'daySpoken')),
+    windowSpoken: (start, end) => t('common.units.rangeSpoken', ends(start, end, datedSpoken)),
     // A bare date parses as midnight UTC.
     date: (date) => write('date', date, 'UTC'),
     day: (date) => {

@@ -89,6 +89,10 @@ export const common = {
     today: 'Today',
     tomorrow: 'Tomorrow',
     range: '{{start}} – {{end}}',
+    // The count is the hour, which some languages' articles agree with.
+    clockSpoken_one: '{{clock}}',
+    clockSpoken_other: '{{clock}}',
+    datedSpoken: '{{day}}, {{clock}}',
     rangeSpoken: 'between {{start}} and {{end}}',
     and: '{{first}} and {{last}}',
     dollars_one: '{{count}} dollar',
