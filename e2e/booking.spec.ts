@@ -132,7 +132,9 @@ test('Acceptance check 11: a declined card makes no trip, and another books the 
   await expect(booking.heading('Confirm your ride')).toBeVisible();
   expect(await rider.get('/trips?scope=upcoming')).toEqual([]);
 
-  await page.getByRole('radio', { name: spare.last4 }).click();
+  const spareCard = page.getByRole('radio', { name: spare.last4 });
+  await expect(spareCard).toBeInViewport({ ratio: 1 });
+  await spareCard.click();
   const trip = await rider.get(`/trips/${await booking.book()}`);
   expect(trip.card.last4).toBe(spare.last4);
 });

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { RadioGroup } from '@/components/ui/radio-group';
+import { useReveal } from '@/components/ui/scroll-body';
 import { QueryState } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
 import { useCards } from '@/hooks/use-cards';
@@ -14,16 +15,24 @@ import { describeCard } from '@/lib/card-text';
 export type CardChoiceProps = {
   card: PaymentMethod | undefined;
   isLocked: boolean;
+  isDeclined: boolean;
   onChange: (cardId: string) => void;
   adding: { onPress: () => void; isLoading: boolean; isDisabled: boolean };
 };
 
-export function CardChoice({ card, isLocked, onChange, adding }: CardChoiceProps): ReactElement {
+export function CardChoice({
+  card,
+  isLocked,
+  isDeclined,
+  onChange,
+  adding,
+}: CardChoiceProps): ReactElement {
   const { t } = useTranslation();
+  const section = useReveal(isDeclined);
   const label = t('booking.confirm.card');
 
   return (
-    <View className="-mt-3">
+    <View ref={section} className="-mt-3">
       <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Heading variant="large">{label}</Heading>
         {card ? (

@@ -41,6 +41,7 @@ function ConfirmOffer({
   const cardId = useDraftStore((state) => state.cardId);
 
   const isFree = offer.fareCents === 0;
+  const isDeclined = failure?.code === 'card_declined';
   const usable = (cards.data ?? []).filter(({ isExpired }) => !isExpired);
   const card =
     usable.find(({ id }) => id === cardId) ??
@@ -49,7 +50,7 @@ function ConfirmOffer({
 
   const chooseCard = (id: string): void => {
     useDraftStore.setState({ cardId: id });
-    if (failure?.code === 'card_declined') useOfferStore.setState({ failure: null });
+    if (isDeclined) useOfferStore.setState({ failure: null });
   };
   // Typing a card can outlast the offer. The rider is then shown the same ride at its new time.
   const add = (): void =>
@@ -128,6 +129,7 @@ function ConfirmOffer({
         <CardChoice
           card={card}
           isLocked={isSending}
+          isDeclined={isDeclined}
           onChange={chooseCard}
           adding={{
             onPress: add,

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { IconDisc } from '@/components/ui/icon';
-import { ScrollBody } from '@/components/ui/screen-parts';
+import { ScrollBody } from '@/components/ui/scroll-body';
 import { Surface } from '@/components/ui/surface';
 import { Heading, Text } from '@/components/ui/text';
 import { reportError } from '@/lib/crashes';

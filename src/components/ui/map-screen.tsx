@@ -7,7 +7,8 @@ import { useLayout } from '@/hooks/use-layout';
 
 import { Column } from './column';
 import { Screen, type ScreenProps } from './screen';
-import { ScreenFrame, ScrollBody, TitleBlock } from './screen-parts';
+import { ScreenFrame, TitleBlock } from './screen-parts';
+import { ScrollBody } from './scroll-body';
 import { StatusStrips } from './status-strips';
 import { Surface } from './surface';
 import { TopBar } from './top-bar';

@@ -2,21 +2,12 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  type Text as NativeText,
-  View,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, Platform, type Text as NativeText, View } from 'react-native';
 
-import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { moveFocus, onFocusLost } from '@/lib/focus';
 import { setPageTitle } from '@/lib/page';
 
-import { Column } from './column';
 import { Surface } from './surface';
 import { Heading, type HeadingProps, Text } from './text';
 
@@ -93,39 +84,5 @@ export function TitleBlock({ title, subtitle, ...arrival }: TitleBlockProps): Re
       <ArrivalHeading {...arrival}>{title}</ArrivalHeading>
       {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
     </View>
-  );
-}
-
-export type ScrollBodyProps = {
-  footer?: ReactNode;
-  /** The tab bar below it keeps clear of the home bar already. */
-  isTab?: boolean;
-  children: ReactNode;
-};
-
-/** Content that scrolls above a pinned footer. Where room is short, the footer scrolls too. */
-export function ScrollBody({ footer, isTab, children }: ScrollBodyProps): ReactElement {
-  const { isShort } = useLayout();
-  const { bottom } = useSafeAreaInsets();
-  const clearance = isTab ? 0 : bottom;
-  const actions = footer ? (
-    <Column className="gap-3 pt-3" style={{ paddingBottom: Math.max(clearance, 16) }}>
-      {footer}
-    </Column>
-  ) : null;
-  return (
-    <>
-      <ScrollView
-        // Lets a keyboard scroll a page that holds no control.
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        keyboardShouldPersistTaps="handled"
-        className="focus-inside shrink grow"
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : clearance }}
-      >
-        <View className="grow">{children}</View>
-        {isShort ? actions : null}
-      </ScrollView>
-      {isShort || !actions ? null : <View className="border-t border-line">{actions}</View>}
-    </>
   );
 }

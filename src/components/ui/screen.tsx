@@ -5,7 +5,8 @@ import { useHasPainted } from '@/hooks/use-has-painted';
 
 import { Brand } from './brand';
 import { Column } from './column';
-import { ScreenFrame, ScrollBody, TitleBlock } from './screen-parts';
+import { ScreenFrame, TitleBlock } from './screen-parts';
+import { ScrollBody } from './scroll-body';
 import { StatusStrips } from './status-strips';
 import { TopBar, type TopBarProps } from './top-bar';
 
