@@ -54,6 +54,14 @@ export function toursOf({ page, app, backend, booking }) {
   const search = (words) => () => page.getByRole('searchbox').fill(words);
   // The app may learn the time, and leave the offers, before the press.
   const chooseLate = () => booking.offers.or(text('Those offers expired')).first().click();
+  const sendUnreadableNotice = () =>
+    page.route('**/notifications', async (route) =>
+      route.fulfill({
+        response: await route.fetch(),
+        status: 200,
+        json: [{ id: 'n', type: 'reminder', tripId: null, sentAt: 'never' }],
+      }),
+    );
   const goOffline = () => page.context().setOffline(true);
   const approved = { isApproved: true, accessibilityNeeds: ['wheelchair', 'low_vision'] };
 
@@ -99,6 +107,7 @@ export function toursOf({ page, app, backend, booking }) {
       ['inbox', 'notices', go('/inbox'), () => page.getByRole('main').getByText(/on the way/).first()],
       ['inbox', 'error', fault('GET', '/notifications', { status: 404, code: 'not_found', times: 99 }), go('/inbox'), sees('This did not load')],
       ['cards', 'loading', () => page.route('**/payment-methods', () => {}), go('/cards'), () => page.getByRole('progressbar')],
+      ['inbox', 'crash', sendUnreadableNotice, go('/inbox'), seesHeading('Something went wrong')],
     ],
     booking: [
       ['(tabs)/home', 'Home', signIn({ ...approved, card: null }, '/home'), () => button(ends.from.name)],
