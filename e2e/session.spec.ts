@@ -120,7 +120,12 @@ test('Field case: a cancellation tried offline is not sent on reconnecting', asy
   const trip = await rider.book({ requestedTime: await inTwoHours(backend) });
   await app.open(`/ride/${trip.id}`, { rider });
   await button(page, 'Cancel trip').click();
-  await page.route('**/*', (route) => route.abort());
+  // The connection drops with the cancellation. Any sooner, and the app could disable it first.
+  let isDown = false;
+  await page.route('**/*', (route) => {
+    isDown ||= route.request().url().endsWith('/cancel');
+    return isDown ? route.abort() : route.continue();
+  });
   await button(page, 'Cancel for free').click();
   await expect(button(page, 'Cancel for free')).toBeDisabled();
   // Said inside the sheet, since a screen reader may ignore the page behind it.
