@@ -14,7 +14,7 @@ import { Heading, Spoken, Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 
 import { IconLine } from './icon-line';
-import { canRate } from './phase';
+import { canRate, timeOfRide } from './phase';
 import { RepeatButtons } from './repeat-buttons';
 import { RoutedTrip } from './routed-trip';
 import { StopRail } from './stop-rail';
@@ -77,7 +77,7 @@ function TripReceipt({ trip }: { trip: Trip }): ReactElement {
   return (
     <Screen
       title={t('trips.receipt.title')}
-      subtitle={format.dateTime(boardedAt ?? trip.pickupWindowStart)}
+      subtitle={format.dateTime(timeOfRide(trip))}
       footer={<RepeatButtons trip={trip} />}
     >
       <TripOutcome trip={trip} />
