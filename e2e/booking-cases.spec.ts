@@ -167,16 +167,20 @@ test('a slow rider refreshes the offers ten times, is warned once for each, and 
   await booking.openRequest({}, { hideMaps: true });
   await booking.findRides();
   const timer = page.getByRole('timer');
+  const warnings = announcements(page).getByText(/Less than 30 seconds/);
 
   for (let round = 1; round <= 10; round += 1) {
     if (round === 6) await booking.chooseFirstOffer();
     await page.evaluate(() => document.getElementById('announcements').replaceChildren());
-    await backend.advance(62);
-    await page.clock.setSystemTime(await backend.now());
-    await expect(announcements(page).getByText(/Less than 30 seconds/)).toHaveCount(1);
+    await backend.advance(59);
+    await expect(async () => {
+      // A change of network makes the app ask the time. Setting the device's clock instead would
+      // count the minute twice whenever an answer had told the app of it first.
+      await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+      await expect(warnings).toHaveCount(1, { timeout: 3000 });
+    }).toPass({ timeout: 15_000 });
     await booking.refresh.click();
     await expect(timer).toContainText(/[6-9]\d s left/);
-    await page.clock.setSystemTime(await backend.now());
   }
   await expect(
     page.getByRole('main').getByText(/Offer refreshed. Your pickup is between/),
