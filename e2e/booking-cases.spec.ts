@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { reportNetworkChange } from './support/network';
 
 const TRANSIT_CENTER = { lat: 38.74072, lon: -100.26138 };
 const WORK = { label: 'Work', lat: 38.7466, lon: -100.24786 };
@@ -174,9 +175,8 @@ test('a slow rider refreshes the offers ten times, is warned once for each, and 
     await page.evaluate(() => document.getElementById('announcements').replaceChildren());
     await backend.advance(59);
     await expect(async () => {
-      // A change of network makes the app ask the time. Setting the device's clock instead would
-      // count the minute twice whenever an answer had told the app of it first.
-      await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+      // Moving the device's clock too would count the minute twice if an answer came first.
+      await reportNetworkChange(page);
       await expect(warnings).toHaveCount(1, { timeout: 3000 });
     }).toPass({ timeout: 15_000 });
     await booking.refresh.click();

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { reportNetworkChange } from './support/network';
 
 const shown = (page, text) => page.getByRole('main').getByText(text);
 
@@ -93,6 +94,27 @@ test('no offer, an offer that has gone, and being offline each say what to do', 
   await context.setOffline(false);
   await expect(booking.confirm).toBeEnabled();
   expect(await rider.get('/trips?scope=upcoming')).toEqual([]);
+});
+
+test('a connection that drops while the server is being checked is noticed', async ({
+  booking,
+  context,
+  page,
+}) => {
+  await booking.openRequest({}, { hideMaps: true });
+  await booking.findRides();
+  await page.route(
+    '**/health',
+    async (route) => {
+      const response = await route.fetch();
+      await context.setOffline(true);
+      await page.waitForFunction(() => !navigator.onLine);
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await reportNetworkChange(page);
+  await expect(booking.refresh).toBeDisabled();
 });
 
 test('options that the rider may no longer use are dropped, not sent', async ({

@@ -19,9 +19,11 @@ export const api = axios.create({
 });
 
 let probe: Promise<void> | null = null;
+let isAskedAgain = false;
 
 /** Only this decides that the app is offline, so that one lost answer raises no banner. */
 export function probeServer(): Promise<void> {
+  isAskedAgain = probe !== null;
   probe ??= api
     .get(HEALTH_PATH, { timeout: PROBE_TIMEOUT })
     .then(
@@ -31,6 +33,8 @@ export function probeServer(): Promise<void> {
     .then((isUp) => {
       probe = null;
       useConnectionStore.setState({ isOffline: !isUp });
+      // The connection may have dropped behind an answer that was already on its way.
+      if (isUp && isAskedAgain) void probeServer();
     });
   return probe;
 }
