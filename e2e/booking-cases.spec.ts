@@ -34,6 +34,8 @@ test('Field case: the whole pickup window shows at 200% text, 320 wide, in Spani
     settings: { language: 'es', textScale: 2 },
   });
   await booking.button('Viajar a Work').click();
+  // Home has the same switch.
+  await expect(booking.heading('Su viaje')).toBeVisible();
   await page.getByRole('radio', { name: 'Programar' }).click();
   await booking.button('Buscar viajes').click();
 

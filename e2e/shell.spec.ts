@@ -117,6 +117,7 @@ test('a sheet closes by a drag and by its backdrop', async ({ app, backend, page
   // The gesture's script loads late, and a sheet opened before it has no handle.
   await expect(async () => {
     if (await sheet.isVisible()) await button(page, 'Close').click();
+    await expect(sheet).toBeHidden();
     await button(page, 'Sign out').click();
     await expect(handle).toBeVisible({ timeout: 500 });
   }).toPass();
